@@ -1,0 +1,20 @@
+import pluralize from 'pluralize';
+
+const SPANISH_PLURAL_RULES: readonly (readonly [RegExp, string])[] = [
+  [/(.[^s])s$/, '$1'],
+  [/([aeiou][djlnrsxy]|ch|..[iu])es$/, '$1'],
+  [/([aeiou])ces$/, '$1z'],
+];
+
+/**
+ * Returns the normalized `token` followed by each English or Spanish singular that it may be the
+ * plural of. The language is unknown, so two tokens are the same word when they share any form.
+ */
+export function getWordForms(token: string): string[] {
+  if (!/^[a-z]{3,}$/.test(token)) return [token];
+
+  const spanishForms = SPANISH_PLURAL_RULES.map(([suffix, replacement]) =>
+    token.replace(suffix, replacement),
+  );
+  return [...new Set([token, pluralize.singular(token), ...spanishForms])];
+}
