@@ -1,0 +1,3 @@
+export function CaptureEffects(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function ReviewEffects(): null {
+  return null;
+}

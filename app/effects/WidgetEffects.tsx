@@ -1,0 +1,3 @@
+export function WidgetEffects(): null {
+  return null;
+}

@@ -1,0 +1,28 @@
+import { NavigationContainer } from '@react-navigation/native';
+import { type PropsWithChildren, type ReactNode, useState } from 'react';
+
+import { AccountEffects } from '../effects/AccountEffects';
+import { CaptureEffects } from '../effects/CaptureEffects';
+import { ReviewEffects } from '../effects/ReviewEffects';
+import { WidgetEffects } from '../effects/WidgetEffects';
+import { LINKING_OPTIONS } from './linking';
+import { RootStack } from './RootStack';
+
+export function AppNavigation({ children }: PropsWithChildren): ReactNode {
+  const [isReady, setIsReady] = useState(false);
+  return (
+    <NavigationContainer linking={LINKING_OPTIONS} onReady={() => setIsReady(true)}>
+      <RootStack />
+      {/* Effects may navigate, and none of them should delay the first frame. */}
+      {isReady && (
+        <>
+          <AccountEffects />
+          <CaptureEffects />
+          <ReviewEffects />
+          <WidgetEffects />
+          {children}
+        </>
+      )}
+    </NavigationContainer>
+  );
+}

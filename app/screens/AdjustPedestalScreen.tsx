@@ -1,0 +1,3 @@
+export function AdjustPedestalScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function BeforeYouBuyScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function EditExhibitScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function ExhibitDetailScreen(): null {
+  return null;
+}

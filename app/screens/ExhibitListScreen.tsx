@@ -1,0 +1,3 @@
+export function ExhibitListScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function ExportMuseumScreen(): null {
+  return null;
+}

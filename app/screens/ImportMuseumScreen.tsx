@@ -1,0 +1,3 @@
+export function ImportMuseumScreen(): null {
+  return null;
+}

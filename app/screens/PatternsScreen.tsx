@@ -1,0 +1,3 @@
+export function PatternsScreen(): null {
+  return null;
+}

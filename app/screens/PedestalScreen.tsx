@@ -1,0 +1,3 @@
+export function PedestalScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function RecoveryCodeScreen(): null {
+  return null;
+}

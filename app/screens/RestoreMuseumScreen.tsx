@@ -1,0 +1,3 @@
+export function RestoreMuseumScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function ReviewPromptScreen(): null {
+  return null;
+}

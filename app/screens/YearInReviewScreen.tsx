@@ -1,0 +1,3 @@
+export function YearInReviewScreen(): null {
+  return null;
+}

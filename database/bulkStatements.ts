@@ -1,0 +1,32 @@
+import { getTableColumns, type SQL, sql } from 'drizzle-orm';
+import type { SQLiteColumn, SQLiteTable } from 'drizzle-orm/sqlite-core';
+
+import type { Database } from './database';
+
+// Both functions bind a list as one JSON parameter. That has no limit on the number of values,
+// and is several times faster than building and binding a parameter for each.
+
+export function isOneOf(column: SQLiteColumn, values: readonly (string | number)[]): SQL {
+  return sql`${column} IN (SELECT value FROM json_each(${JSON.stringify(values)}))`;
+}
+
+/** Inserts `rows`, overwriting each stored row that has the same primary key. */
+export function upsertRows<Table extends SQLiteTable>(
+  database: Database,
+  table: Table,
+  rows: readonly Table['$inferSelect'][],
+): void {
+  if (rows.length === 0) return;
+
+  const columns = Object.entries<SQLiteColumn>(getTableColumns(table));
+  const names = columns.map(([, { name }]) => name).join();
+  const values = columns.map(([property]) => `row.value ->> '${property}'`).join();
+  const assignments = columns.map(([, { name }]) => `${name} = excluded.${name}`).join();
+
+  // Without `WHERE true`, SQLite parses `ON CONFLICT` as a join condition.
+  database.run(sql`
+    INSERT INTO ${table} (${sql.raw(names)})
+    SELECT ${sql.raw(values)} FROM json_each(${JSON.stringify(rows)}) AS row WHERE true
+    ON CONFLICT DO UPDATE SET ${sql.raw(assignments)}
+  `);
+}

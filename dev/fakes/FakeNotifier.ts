@@ -1,0 +1,61 @@
+import { createEmitter } from '@/lib/emitter';
+import type { Clock } from '@/services/clock';
+import type { NotificationPermission, Notifier, ScheduledNotification } from '@/services/notifier';
+
+import { createBufferedEmitter } from './bufferedEmitter';
+
+/** Delivers its notifications when `clock` reaches them. */
+export class FakeNotifier implements Notifier {
+  currentPermission: NotificationPermission = 'granted';
+  /** What the user chooses in the system's prompt. */
+  promptResult: NotificationPermission = 'granted';
+  channelName: string | null = null;
+  scheduled: ScheduledNotification[] = [];
+  readonly delivered: ScheduledNotification[] = [];
+  readonly deliveries = createEmitter<ScheduledNotification>();
+  private readonly taps = createBufferedEmitter<string>();
+  readonly subscribeToTaps = this.taps.subscribe;
+  readonly tapNotification = this.taps.emit;
+
+  constructor(private readonly clock: Clock) {
+    clock.subscribe(() => this.deliverDueNotifications());
+  }
+
+  async schedule(reviewId: string, atMs: number, title: string): Promise<void> {
+    if (atMs <= this.clock.getNowMs()) {
+      throw new Error(`Invalid atMs ${atMs}: expected a future instant`);
+    }
+    this.scheduled.push({ reviewId, atMs, title });
+  }
+
+  async cancel(reviewId: string): Promise<void> {
+    this.scheduled = this.scheduled.filter((notification) => notification.reviewId !== reviewId);
+  }
+
+  async permission(): Promise<NotificationPermission> {
+    return this.currentPermission;
+  }
+
+  async requestPermission(): Promise<NotificationPermission> {
+    if (this.currentPermission === 'undetermined') this.currentPermission = this.promptResult;
+    return this.currentPermission;
+  }
+
+  async listScheduled(): Promise<ScheduledNotification[]> {
+    return [...this.scheduled];
+  }
+
+  async setChannelName(name: string): Promise<void> {
+    this.channelName = name;
+  }
+
+  private deliverDueNotifications(): void {
+    const nowMs = this.clock.getNowMs();
+    const dueNotifications = this.scheduled.filter(({ atMs }) => atMs <= nowMs);
+    this.scheduled = this.scheduled.filter(({ atMs }) => atMs > nowMs);
+    if (this.currentPermission !== 'granted') return;
+
+    this.delivered.push(...dueNotifications);
+    dueNotifications.forEach(this.deliveries.emit);
+  }
+}

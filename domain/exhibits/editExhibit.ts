@@ -1,0 +1,48 @@
+import { toTimestamp } from '@/domain/dates/timestamp';
+import type { EditContext } from '@/domain/edits/editContext';
+import { getNextEditedAt } from '@/domain/edits/editedAt';
+
+import { type Exhibit, type ExhibitFields, FIELD_GROUPS, type FieldGroup } from './exhibit';
+import { getNewPhotoState } from './exhibitFiles';
+import { type ExhibitInput, toExhibitFields, toExhibitInput } from './exhibitInput';
+
+function isGeneratedGroup(group: FieldGroup, fields: ExhibitFields): boolean {
+  return (
+    (group.name === 'title' && !fields.isTitleEdited) ||
+    (group.name === 'category' && !fields.isCategoryEdited)
+  );
+}
+
+/**
+ * Applies `changes` and advances `editedAt` for the field groups that differ. Returns `exhibit`
+ * itself when none does. The file store must already hold the files of a new `photoRemoteId`.
+ */
+export function editExhibit(
+  exhibit: Exhibit,
+  changes: Partial<ExhibitInput>,
+  { nowMs, titlePhrases }: EditContext,
+): Exhibit {
+  const fields = toExhibitFields({ ...toExhibitInput(exhibit), ...changes }, titlePhrases);
+  const changedGroups = FIELD_GROUPS.filter((group) =>
+    group.fields.some((field) => fields[field] !== exhibit[field]),
+  );
+  if (changedGroups.length === 0) return exhibit;
+
+  const editedAt = { ...exhibit.editedAt };
+  for (const group of changedGroups) {
+    // A regenerated value advances by one only, so it loses to a manual edit on another device.
+    const isRegenerated = isGeneratedGroup(group, exhibit) && isGeneratedGroup(group, fields);
+    editedAt[group.name] = isRegenerated
+      ? editedAt[group.name] + 1
+      : getNextEditedAt(editedAt[group.name], nowMs);
+  }
+
+  const isPhotoChanged = fields.photoRemoteId !== exhibit.photoRemoteId;
+  return {
+    ...exhibit,
+    ...fields,
+    ...(isPhotoChanged ? getNewPhotoState(fields.photoRemoteId) : {}),
+    updatedAt: toTimestamp(nowMs),
+    editedAt,
+  };
+}

@@ -1,0 +1,14 @@
+export { default as account } from './account.json';
+export { default as beforeYouBuy } from './beforeYouBuy.json';
+export { default as capture } from './capture.json';
+export { default as common } from './common.json';
+export { default as detail } from './detail.json';
+export { default as gallery } from './gallery.json';
+export { default as patterns } from './patterns.json';
+export { default as pedestal } from './pedestal.json';
+export { default as reviews } from './reviews.json';
+export { default as system } from './system.json';
+export { default as titles } from './titles.json';
+export { default as transfer } from './transfer.json';
+export { default as widget } from './widget.json';
+export { default as yearInReview } from './yearInReview.json';

@@ -1,0 +1,30 @@
+import { isOneOf, upsertRows } from '@/database/bulkStatements';
+import type { Database } from '@/database/database';
+import { reviews } from '@/database/schema';
+import type { Review } from '@/domain/reviews/review';
+
+import { enqueueRecords } from './outboxRepository';
+
+export function findReviews(database: Database, reviewIds: readonly string[]): Review[] {
+  return database.select().from(reviews).where(isOneOf(reviews.id, reviewIds)).all();
+}
+
+export function findReview(database: Database, reviewId: string): Review | null {
+  return findReviews(database, [reviewId])[0] ?? null;
+}
+
+/** Writes reviews as given, without queueing them for sync. */
+export function storeReviews(database: Database, records: readonly Review[]): void {
+  upsertRows(database, reviews, records);
+}
+
+export function saveReviews(database: Database, records: readonly Review[]): void {
+  database.transaction((transaction) => {
+    storeReviews(transaction, records);
+    enqueueRecords(
+      transaction,
+      'review',
+      records.map((review) => review.id),
+    );
+  });
+}

@@ -1,0 +1,5 @@
+import type { Subscribe } from '@/lib/emitter';
+
+export interface AppLifecycle {
+  subscribeToForeground: Subscribe;
+}
