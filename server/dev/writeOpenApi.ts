@@ -7,6 +7,7 @@ import { buildApp } from '../src/app.js';
 import { createPool } from '../src/database/pool.js';
 import { createDiskMediaStore } from '../src/modules/media/diskMediaStore.js';
 import { loadDevConfig } from './config.js';
+import { fakeBackgroundRemover } from './fakeBackgroundRemover.js';
 import { createLocalIssuer } from './localIssuer.js';
 
 const OUTPUT_PATH = path.join(import.meta.dirname, '../openapi.json');
@@ -18,6 +19,7 @@ const logger = pino({ level: 'silent' });
 const app = await buildApp({
   pool: createPool(databaseUrl, 1, logger),
   mediaStore: createDiskMediaStore(mediaDirectory),
+  backgroundRemover: fakeBackgroundRemover,
   identityVerifier: createLocalIssuer().identityVerifier,
   appleClient: undefined,
   logger,

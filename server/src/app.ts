@@ -13,6 +13,8 @@ import { authRoutes } from './modules/auth/routes.js';
 import { healthRoutes } from './modules/health/routes.js';
 import type { MediaStore } from './modules/media/mediaStore.js';
 import { mediaRoutes } from './modules/media/routes.js';
+import type { BackgroundRemover } from './modules/pedestal/remover/backgroundRemover.js';
+import { pedestalRoutes } from './modules/pedestal/routes.js';
 import { syncRoutes } from './modules/sync/routes.js';
 import { errorHandlerPlugin, sendError } from './plugins/errorHandler.js';
 import { openApiPlugin } from './plugins/openApi.js';
@@ -25,6 +27,7 @@ const REQUEST_TIMEOUT_MS = 300_000;
 export interface AppDependencies {
   pool: Pool;
   mediaStore: MediaStore;
+  backgroundRemover: BackgroundRemover;
   identityVerifier: IdentityVerifier;
   appleClient: AppleClient | undefined;
   logger: FastifyBaseLogger;
@@ -63,6 +66,7 @@ export async function buildApp(dependencies: AppDependencies): Promise<FastifyIn
   await app.register(authRoutes, dependencies);
   await app.register(syncRoutes, dependencies);
   await app.register(mediaRoutes, dependencies);
+  await app.register(pedestalRoutes, dependencies);
   await app.register(accountRoutes, dependencies);
   return app;
 }

@@ -29,6 +29,7 @@ const environmentSchema = z.object({
     ),
   ),
   MEDIA_DIRECTORY: z.string().default('.data/media'),
+  CUTOUT_THREAD_COUNT: countSchema.default(2),
   APPLE_BUNDLE_ID: z.string().optional(),
   GOOGLE_CLIENT_IDS: listSchema,
   STORAGE_QUOTA_MB: countSchema.default(50 * 1024),
@@ -74,6 +75,7 @@ export interface Config {
   trustedProxies: string[];
   mediaDirectory: string;
   s3: S3Config | undefined;
+  cutoutThreadCount: number;
   identityAudiences: Record<IdentityProvider, string[]>;
   appleCredentials: AppleCredentials | undefined;
   limits: Limits;
@@ -126,6 +128,7 @@ export function loadConfig(environment: Environment): Config {
     trustedProxies: variables.TRUSTED_PROXIES,
     mediaDirectory: path.resolve(variables.MEDIA_DIRECTORY),
     s3: loadS3Config(environment),
+    cutoutThreadCount: variables.CUTOUT_THREAD_COUNT,
     identityAudiences: {
       apple: variables.APPLE_BUNDLE_ID ? [variables.APPLE_BUNDLE_ID] : [],
       google: variables.GOOGLE_CLIENT_IDS,

@@ -13,6 +13,7 @@ import type { AppleClient } from './modules/auth/appleClient.js';
 import type { IdentityVerifier } from './modules/auth/identityVerifier.js';
 import { createDiskMediaStore } from './modules/media/diskMediaStore.js';
 import type { MediaStore } from './modules/media/mediaStore.js';
+import { createBackgroundRemover } from './modules/pedestal/remover/backgroundRemover.js';
 
 const SHUTDOWN_TIMEOUT_MS = 25_000;
 
@@ -38,7 +39,14 @@ export async function startServer(config: Config, options: ServerOptions): Promi
 
   const pool = createPool(databaseUrl, config.databasePoolSize, logger);
   const services = { pool, mediaStore: await createMediaStore(config), appleClient, logger };
-  const app = await buildApp({ ...services, identityVerifier, limits, trustedProxies });
+  const backgroundRemover = createBackgroundRemover({ threadCount: config.cutoutThreadCount });
+  const app = await buildApp({
+    ...services,
+    backgroundRemover,
+    identityVerifier,
+    limits,
+    trustedProxies,
+  });
   for (const plugin of plugins) await app.register(plugin);
   const worker = await startWorker(createWorkerOptions(databaseUrl, services));
 
@@ -46,7 +54,7 @@ export async function startServer(config: Config, options: ServerOptions): Promi
     if (error) logger.fatal({ err: error }, 'Stopping after an uncaught error');
     else logger.info({ signal }, 'Stopping');
     await Promise.all([app.close(), worker.stop()]);
-    await pool.end();
+    await Promise.all([backgroundRemover.close(), pool.end()]);
   });
 
   try {

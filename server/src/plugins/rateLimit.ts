@@ -11,6 +11,8 @@ const HOUR_SECONDS = 3600;
 
 /** An IPv6 subscriber controls a whole /64, so its addresses share one counter. */
 function getAddressKey(request: FastifyRequest): string {
+  // A proxy may forward a value such as "unknown".
+  if (!ipaddr.isValid(request.ip)) return request.ip;
   const address = ipaddr.process(request.ip);
   return address instanceof ipaddr.IPv6 ? address.parts.slice(0, 4).join(':') : address.toString();
 }

@@ -55,11 +55,9 @@ export async function storeMedia(
 
   let isInserted = false;
   try {
-    await Promise.all(
-      MEDIA_VARIANTS.map((variant) =>
-        mediaStore.writeFile(getFileKey(storageKey, variant), media[variant]),
-      ),
-    );
+    for (const variant of MEDIA_VARIANTS) {
+      await mediaStore.writeFile(getFileKey(storageKey, variant), media[variant]);
+    }
     isInserted = await withOwnerLock(pool, ownerId, async (transaction) => {
       await attachMedia(transaction);
       if (await findMedia(transaction.client, ownerId, id)) return false;

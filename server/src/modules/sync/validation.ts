@@ -1,7 +1,12 @@
 import { z } from 'zod';
 
 import { formatIssues } from '../../schemas.js';
-import { exhibitRecordSchema, reviewSchema, settingsSchema } from './recordSchemas.js';
+import {
+  type ExhibitRecord,
+  exhibitRecordSchema,
+  reviewSchema,
+  settingsSchema,
+} from './recordSchemas.js';
 import type { PushEnvelope, RecordBatch, RejectedRecord } from './schemas.js';
 
 const identifiedSchema = z.object({ id: z.string() });
@@ -9,6 +14,11 @@ const identifiedSchema = z.object({ id: z.string() });
 export interface FilteredBatch {
   batch: RecordBatch;
   rejectedRecords: RejectedRecord[];
+}
+
+/** Only the server sets `cutoutRemoteId`; the merge keeps the stored value. */
+function clearCutout(exhibit: ExhibitRecord): ExhibitRecord {
+  return exhibit.deletedAt === null ? { ...exhibit, cutoutRemoteId: null } : exhibit;
 }
 
 export function validateRecords(envelope: PushEnvelope): FilteredBatch {
@@ -32,7 +42,7 @@ export function validateRecords(envelope: PushEnvelope): FilteredBatch {
     });
   }
 
-  const exhibits = parseRecords('exhibit', exhibitRecordSchema, envelope.exhibits);
+  const exhibits = parseRecords('exhibit', exhibitRecordSchema, envelope.exhibits).map(clearCutout);
   const reviews = parseRecords('review', reviewSchema, envelope.reviews);
   const [settings = null] =
     envelope.settings === null ? [] : parseRecords('settings', settingsSchema, [envelope.settings]);
