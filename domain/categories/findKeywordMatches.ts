@@ -1,11 +1,8 @@
-import type { Category } from '@/domain/categories/category';
-import { getKeywordIndex } from '@/domain/categories/keywordIndex';
+import { getKeywordIndex, type KeywordGroup } from '@/domain/categories/keywordIndex';
 import { segmentName, type Segment } from '@/domain/categories/segmentName';
 
 export interface KeywordMatch {
-  category: Category | null;
-  language: string;
-  isFallback: boolean;
+  group: KeywordGroup;
   phraseIndex: number;
   /** Latin words in the match. A Japanese or Korean keyword is one word. */
   wordCount: number;
@@ -13,22 +10,25 @@ export interface KeywordMatch {
   endIndex: number;
 }
 
-const MAX_KEYWORD_TOKEN_COUNT = 6;
+const MAX_KEYWORD_TOKEN_COUNT = 5;
 const MAX_KEYWORD_SEGMENT_COUNT = 20;
 
-// Two kana carry as little as one kanji or Hangul syllable: ペン also starts ペンギン.
+// Two kana are as unspecific as one kanji or Hangul syllable: ペン also starts ペンギン.
 const SHORT_KEY = /^(.|[ぁ-ゟー]{2})$/;
+const KANJI_INITIAL_KEY = /^[㐀-鿿]/;
 const LATIN_KEY = /^[a-z0-9]+$/;
 
 function hasRequiredBoundaries(
   key: string,
-  isFallback: boolean,
+  group: KeywordGroup,
   first: Segment,
   last: Segment,
 ): boolean {
-  if (SHORT_KEY.test(key)) return last.isTokenEnd && (first.isTokenStart || (!isFallback && first.tokenIndex === last.tokenIndex));
-  // Kanji compounds have no boundary before a word, as in 電動歯ブラシ.
-  return first.tokenIndex === last.tokenIndex || first.isTokenStart || /^[㐀-鿿]/.test(key);
+  // A run of kanji has no boundary between its words, as in 電動歯ブラシ.
+  const crossesTokens = first.tokenIndex !== last.tokenIndex;
+  if (crossesTokens && !first.isTokenStart && !KANJI_INITIAL_KEY.test(key)) return false;
+  if (!SHORT_KEY.test(key)) return true;
+  return last.isTokenEnd && (first.isTokenStart || group.table !== 'fallback');
 }
 
 function findMatchesFrom(first: Segment, startIndex: number, segments: Segment[]): KeywordMatch[] {
@@ -45,12 +45,10 @@ function findMatchesFrom(first: Segment, startIndex: number, segments: Segment[]
     // The form as typed comes first, so "glasses" is not read as the plural of "glass".
     const key = keys.find((candidate) => index.has(candidate)) ?? '';
     const group = index.get(key);
-    if (!group || !hasRequiredBoundaries(key, group.isFallback, first, last)) continue;
+    if (!group || !hasRequiredBoundaries(key, group, first, last)) continue;
 
     matches.push({
-      category: group.category,
-      language: group.language,
-      isFallback: group.isFallback || (SHORT_KEY.test(key) && !first.isTokenStart),
+      group,
       phraseIndex: first.phraseIndex,
       wordCount: LATIN_KEY.test(key) ? tokenCount : 1,
       startIndex,
@@ -61,13 +59,16 @@ function findMatchesFrom(first: Segment, startIndex: number, segments: Segment[]
 }
 
 function containsMatch(outer: KeywordMatch, inner: KeywordMatch): boolean {
-  return outer !== inner && outer.startIndex <= inner.startIndex && outer.endIndex >= inner.endIndex;
+  return (
+    outer !== inner && outer.startIndex <= inner.startIndex && outer.endIndex >= inner.endIndex
+  );
 }
 
 /** Returns the keywords in `name` in reading order, without those inside a longer match. */
 export function findKeywordMatches(name: string): KeywordMatch[] {
   const matches = segmentName(name).flatMap(findMatchesFrom);
   return matches.filter(
-    (match) => match.category !== null && !matches.some((other) => containsMatch(other, match)),
+    (match) =>
+      match.group.table !== 'ignored' && !matches.some((other) => containsMatch(other, match)),
   );
 }

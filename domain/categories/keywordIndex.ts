@@ -2,6 +2,7 @@ import { CATEGORIES, type Category } from '@/domain/categories/category';
 import { ENGLISH_KEYWORDS } from '@/domain/categories/keywords/en';
 import { SPANISH_KEYWORDS } from '@/domain/categories/keywords/es';
 import { JAPANESE_KEYWORDS } from '@/domain/categories/keywords/ja';
+import type { KeywordTables } from '@/domain/categories/keywords/keywordTables';
 import { KOREAN_KEYWORDS } from '@/domain/categories/keywords/ko';
 import { normalizeText } from '@/domain/text/normalizeText';
 
@@ -9,7 +10,7 @@ export interface KeywordGroup {
   language: string;
   /** Null for ignored words. */
   category: Category | null;
-  isFallback: boolean;
+  table: keyof KeywordTables;
   keywords: readonly string[];
 }
 
@@ -24,13 +25,16 @@ const TABLES_BY_LANGUAGE = {
 let cachedIndex: Map<string, KeywordGroup> | undefined;
 
 export function listKeywordGroups(): KeywordGroup[] {
-  return Object.entries(TABLES_BY_LANGUAGE).flatMap(([language, tables]) => [
-    { language, category: null, isFallback: false, keywords: tables.ignored },
-    ...CATEGORIES.flatMap((category) => [
-      { language, category, isFallback: true, keywords: tables.fallback[category] ?? [] },
-      { language, category, isFallback: false, keywords: tables.primary[category] },
-    ]),
-  ]);
+  const groups: KeywordGroup[] = [];
+  for (const [language, tables] of Object.entries(TABLES_BY_LANGUAGE)) {
+    groups.push({ language, category: null, table: 'ignored', keywords: tables.ignored });
+    for (const table of ['primary', 'modifiers', 'fallback'] as const) {
+      for (const category of CATEGORIES) {
+        groups.push({ language, category, table, keywords: tables[table][category] ?? [] });
+      }
+    }
+  }
+  return groups;
 }
 
 /** Returns each keyword normalized and without separators, so "T-shirt" also matches "tshirt". */

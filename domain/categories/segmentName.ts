@@ -7,7 +7,7 @@ export interface Segment {
   tokenIndex: number;
   isTokenStart: boolean;
   isTokenEnd: boolean;
-  /** Increases at each qualifier: "lamp" is in phrase 0 of "lamp for the desk", "desk" in 1. */
+  /** Increases after each qualifier: "lamp" is in phrase 0 of "lamp for the desk", "desk" in 1. */
   phraseIndex: number;
 }
 
@@ -16,14 +16,16 @@ const JAPANESE_OR_KOREAN = /^[々-힣]/;
 const ENGLISH_QUALIFIER = /^(about|by|for|from|in|of|on|that|with|without)$/;
 const SPANISH_QUALIFIER = /^(con|de|del|en|para|que|sin|sobre)$/;
 
+// After a number, 本 counts long objects instead of meaning "book".
+const COUNTER_SUFFIX = /[0-9０-９] ?本/g;
+
 export function segmentName(name: string): Segment[] {
   const segments: Segment[] = [];
   let tokenIndex = 0;
   let phraseIndex = 0;
 
-  for (const clause of name.split(PHRASE_PUNCTUATION)) {
+  for (const clause of name.replace(COUNTER_SUFFIX, ' ').split(PHRASE_PUNCTUATION)) {
     for (const token of tokenizeText(clause)) {
-      if (ENGLISH_QUALIFIER.test(token) || SPANISH_QUALIFIER.test(token)) phraseIndex += 1;
       const parts = JAPANESE_OR_KOREAN.test(token) ? Array.from(token) : [token];
       for (const [partIndex, part] of parts.entries()) {
         segments.push({
@@ -35,6 +37,7 @@ export function segmentName(name: string): Segment[] {
         });
       }
       tokenIndex += 1;
+      if (ENGLISH_QUALIFIER.test(token) || SPANISH_QUALIFIER.test(token)) phraseIndex += 1;
     }
     phraseIndex += 1;
   }

@@ -5,6 +5,10 @@ const DEFAULT_SYMBOL_CURRENCIES = ['GBP', 'KRW'];
 
 /** Returns the one currency that the price `text` names, or null for none or several ("$12"). */
 export function detectCurrency(text: string): string | null {
-  const codes = splitPriceText(text).currencyCodes ?? [];
-  return codes.find((code) => codes.length === 1 || DEFAULT_SYMBOL_CURRENCIES.includes(code)) ?? null;
+  const { amountText, currencyCodes: codes } = splitPriceText(text);
+  // Remaining letters mean that the marker was part of a word, like ALL in "small".
+  if (codes === null || /[a-z]/.test(amountText)) return null;
+  return (
+    codes.find((code) => codes.length === 1 || DEFAULT_SYMBOL_CURRENCIES.includes(code)) ?? null
+  );
 }

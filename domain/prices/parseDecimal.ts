@@ -45,7 +45,8 @@ function resolveSingleMark(
 export function parseDecimal(text: string, context: NumberContext): Decimal | NumberError {
   const digits = text.replace(/\D/g, '');
   if (digits === '') return { errorCode: 'notANumber' };
-  if (GROUPED_OR_DECIMAL.test(text)) return resolveSingleMark(digits, text.replace(/\d/g, ''), context);
+  if (GROUPED_OR_DECIMAL.test(text))
+    return resolveSingleMark(digits, text.replace(/\d/g, ''), context);
   if (text === digits || isGroupedInteger(text)) return { digits, exponent: 0 };
 
   // Spain also writes the decimal mark as an apostrophe: 12'50.
@@ -53,12 +54,14 @@ export function parseDecimal(text: string, context: NumberContext): Decimal | Nu
   if (!match) return { errorCode: 'notANumber' };
 
   const [, integer = '', mark = '', fraction = ''] = match;
-  const isIntegerValid = /^\d*$/.test(integer) || (isGroupedInteger(integer) && !integer.includes(mark));
+  const isIntegerValid =
+    /^\d*$/.test(integer) || (isGroupedInteger(integer) && !integer.includes(mark));
   if (!isIntegerValid) return { errorCode: 'notANumber' };
 
   // "1,0000" in en-US is more likely a misplaced grouping mark than the number 1.
   const isFractionLong = fraction.length > Math.max(2, context.minorDigitCount);
-  if (isFractionLong && mark !== getDecimalMark(context.localeTag)) return { errorCode: 'ambiguous' };
+  if (isFractionLong && mark !== getDecimalMark(context.localeTag))
+    return { errorCode: 'ambiguous' };
 
   return { digits, exponent: -fraction.length };
 }

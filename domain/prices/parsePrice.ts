@@ -51,6 +51,7 @@ export function parsePrice(text: string, currencyCode: string, localeTag: string
 
   if ('errorCode' in amount) return amount;
   if (isNegative) return { errorCode: 'negative' };
-  if (currencyCodes && !currencyCodes.includes(currencyCode)) return { errorCode: 'currencyMismatch' };
+  if (currencyCodes && !currencyCodes.includes(currencyCode))
+    return { errorCode: 'currencyMismatch' };
   return sumMinorUnits([amount].flat(), minorDigitCount);
 }

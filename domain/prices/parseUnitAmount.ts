@@ -1,4 +1,9 @@
-import { parseDecimal, type Decimal, type NumberContext, type NumberError } from '@/domain/prices/parseDecimal';
+import {
+  parseDecimal,
+  type Decimal,
+  type NumberContext,
+  type NumberError,
+} from '@/domain/prices/parseDecimal';
 
 // Largest first: the coefficient of 万 can itself contain 千, as in 1千2百万.
 const UNITS = [

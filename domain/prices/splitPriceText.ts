@@ -40,7 +40,9 @@ function removeSign(parts: PriceParts): PriceParts {
 
 function removeMarker(parts: PriceParts): PriceParts {
   const { amountText, currencyCodes } = parts;
-  const marker = MARKERS.find(({ text }) => amountText.startsWith(text) || amountText.endsWith(text));
+  const marker = MARKERS.find(
+    ({ text }) => amountText.startsWith(text) || amountText.endsWith(text),
+  );
   if (!marker) return parts;
 
   const remainder = amountText.startsWith(marker.text)

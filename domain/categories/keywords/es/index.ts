@@ -10,6 +10,7 @@ import fallback from './fallback.json';
 import furniture from './furniture.json';
 import ignored from './ignored.json';
 import kitchen from './kitchen.json';
+import modifiers from './modifiers.json';
 import other from './other.json';
 import shoes from './shoes.json';
 import stationery from './stationery.json';
@@ -30,6 +31,7 @@ export const SPANISH_KEYWORDS: KeywordTables = {
     digital,
     other,
   },
+  modifiers,
   fallback,
   ignored,
 };
