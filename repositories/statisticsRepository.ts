@@ -1,0 +1,47 @@
+import { between, count, desc, min, type SQL, sql } from 'drizzle-orm';
+
+import type { Database } from '@/database/database';
+import { exhibits } from '@/database/schema';
+import { getYearBounds } from '@/domain/dates/calendarDate';
+import type { CategoryCount, ReasonCount, TotalPaid } from '@/domain/statistics/statistics';
+
+/** Matches every exhibit when `year` is undefined. */
+export function isLetGoInYear(year: number | undefined): SQL | undefined {
+  return year === undefined ? undefined : between(exhibits.letGoAt, ...getYearBounds(year));
+}
+
+/** Most common first. A tie puts "other" last, and otherwise the earliest exhibit's reason first. */
+export function countExhibitsByReason(database: Database, year?: number): ReasonCount[] {
+  return database
+    .select({ reasonCode: exhibits.reasonCode, exhibitCount: count() })
+    .from(exhibits)
+    .where(isLetGoInYear(year))
+    .groupBy(exhibits.reasonCode)
+    .orderBy(desc(count()), sql`${exhibits.reasonCode} = 'other'`, min(exhibits.number))
+    .all();
+}
+
+/** Ordered like `countExhibitsByReason`. */
+export function countExhibitsByCategory(database: Database, year?: number): CategoryCount[] {
+  return database
+    .select({ category: exhibits.category, exhibitCount: count() })
+    .from(exhibits)
+    .where(isLetGoInYear(year))
+    .groupBy(exhibits.category)
+    .orderBy(desc(count()), sql`${exhibits.category} = 'other'`, min(exhibits.number))
+    .all();
+}
+
+export function getTotalPaid(database: Database, currencyCode: string, year?: number): TotalPaid {
+  const { priceMinor, priceCurrency } = exhibits;
+  const [totals = { totalMinor: 0, pricedCount: 0, otherCurrencyCount: 0 }] = database
+    .select({
+      totalMinor: sql<number>`total(${priceMinor}) FILTER (WHERE ${priceCurrency} = ${currencyCode})`,
+      pricedCount: sql<number>`count(${priceMinor}) FILTER (WHERE ${priceCurrency} = ${currencyCode})`,
+      otherCurrencyCount: sql<number>`count(${priceMinor}) FILTER (WHERE ${priceCurrency} <> ${currencyCode})`,
+    })
+    .from(exhibits)
+    .where(isLetGoInYear(year))
+    .all();
+  return { currencyCode, ...totals };
+}
