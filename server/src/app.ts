@@ -17,6 +17,7 @@ import type { BackgroundRemover } from './modules/pedestal/remover/backgroundRem
 import { pedestalRoutes } from './modules/pedestal/routes.js';
 import { syncRoutes } from './modules/sync/routes.js';
 import { errorHandlerPlugin, sendError } from './plugins/errorHandler.js';
+import { headersPlugin } from './plugins/headers.js';
 import { openApiPlugin } from './plugins/openApi.js';
 import { rateLimitPlugin } from './plugins/rateLimit.js';
 import { sessionPlugin } from './plugins/session.js';
@@ -54,13 +55,9 @@ export async function buildApp(dependencies: AppDependencies): Promise<FastifyIn
     zlibOptions: { level: zlibConstants.Z_BEST_SPEED },
     globalDecompression: false,
   });
+  await app.register(headersPlugin);
   await app.register(sessionPlugin, { pool });
   await app.register(rateLimitPlugin, { pool, rateLimits: limits.rateLimits });
-
-  // An HTTP cache on the phone would keep records and photos after Delete all data.
-  app.addHook('onRequest', async (_request, reply) => {
-    reply.header('cache-control', 'no-store');
-  });
 
   await app.register(healthRoutes, dependencies);
   await app.register(authRoutes, dependencies);
