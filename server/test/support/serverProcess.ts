@@ -1,7 +1,8 @@
-import { spawn, spawnSync } from 'node:child_process';
+import { execFile, spawn } from 'node:child_process';
 import { once } from 'node:events';
 import path from 'node:path';
 import { createInterface } from 'node:readline';
+import { promisify } from 'node:util';
 
 const SERVER_DIRECTORY = path.join(import.meta.dirname, '../..');
 
@@ -41,12 +42,11 @@ export async function spawnServer(
   };
 }
 
-/** Runs an entry point until it exits. */
+/** Runs an entry point to completion. Rejects if its exit code is not 0. */
 export function runCommand(nodeArguments: string[], environment: Record<string, string>) {
-  return spawnSync(process.execPath, ['--import', 'tsx', ...nodeArguments], {
+  return promisify(execFile)(process.execPath, ['--import', 'tsx', ...nodeArguments], {
     cwd: SERVER_DIRECTORY,
     env: { PATH: process.env.PATH, ...environment },
-    encoding: 'utf8',
     timeout: 50_000,
   });
 }
