@@ -1,8 +1,35 @@
+import Landmark from 'lucide-react-native/icons/landmark';
+import RotateCw from 'lucide-react-native/icons/rotate-cw';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/ui/Button';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { IconCircle } from '@/components/ui/IconCircle';
+import { Screen } from '@/components/ui/Screen';
+import { ScreenBody } from '@/components/ui/ScreenBody';
+import { ScreenHeader } from '@/components/ui/ScreenHeader';
+
 interface FailureScreenProps {
   cause: 'crash' | 'database';
   onRetry: () => void;
 }
 
-export function FailureScreen(_props: FailureScreenProps): null {
-  return null;
+/** Renders outside the museum and navigation providers. */
+export function FailureScreen({ cause, onRetry }: FailureScreenProps): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Screen>
+      <ScreenHeader title={t('appName')} />
+      <ScreenBody>
+        <EmptyState
+          illustration={<IconCircle icon={Landmark} />}
+          title={t(`errors.${cause}Title`)}
+          hint={t(`errors.${cause}Hint`)}
+        >
+          <Button label={t('actions.tryAgain')} icon={RotateCw} onPress={onRetry} />
+        </EmptyState>
+      </ScreenBody>
+    </Screen>
+  );
 }

@@ -1,0 +1,30 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import type { ColorName } from '@/constants/theme';
+
+import { useTheme } from './useTheme';
+
+interface IconProps {
+  icon: LucideIcon;
+  size?: number;
+  tone?: ColorName;
+  /** Overrides `tone`, for category colours. */
+  color?: string;
+}
+
+/** Decorative: the surrounding control or text carries the label. */
+export function Icon({
+  icon: Glyph,
+  size = 20,
+  tone = 'textPrimary',
+  color,
+}: IconProps): ReactNode {
+  const { colors } = useTheme();
+  return (
+    <View aria-hidden>
+      <Glyph size={size} color={color ?? colors[tone]} strokeWidth={1.6} />
+    </View>
+  );
+}

@@ -1,0 +1,60 @@
+import { Toast as GluestackToast } from '@gluestack-ui/themed';
+import type { ReactNode } from 'react';
+
+import { DURATIONS_MS, RADII } from '@/constants/theme';
+
+import { FadeIn } from './FadeIn';
+import { LinkButton } from './LinkButton';
+import { Text } from './Text';
+import { useAnnouncement } from './useAnnouncement';
+import { useTheme } from './useTheme';
+import { useTimeout } from './useTimeout';
+import type { ToastOptions } from './useToast';
+
+const MESSAGE_TIMEOUT_MS = 5_000;
+const ACTION_TIMEOUT_MS = 8_000;
+
+interface ToastProps extends ToastOptions {
+  onHide: () => void;
+}
+
+export function Toast({ message, action, onHide }: ToastProps): ReactNode {
+  const { colors, shadows } = useTheme();
+  useAnnouncement(message);
+  useTimeout(onHide, action ? ACTION_TIMEOUT_MS : MESSAGE_TIMEOUT_MS);
+
+  function runAction(): void {
+    onHide();
+    action?.onPress();
+  }
+
+  return (
+    <FadeIn offsetY={12} durationMs={DURATIONS_MS.entrance}>
+      <GluestackToast
+        style={{
+          flexDirection: 'row',
+          alignItems: 'center',
+          gap: 16,
+          paddingHorizontal: 16,
+          borderRadius: RADII.card,
+          borderWidth: 1,
+          borderColor: colors.pedestalControl,
+          backgroundColor: colors.pedestalBackground,
+          boxShadow: shadows.floating,
+        }}
+      >
+        <Text role="status" tone="onPedestal" className="flex-1 py-3">
+          {message}
+        </Text>
+        {action && (
+          <LinkButton
+            label={action.label}
+            variant="button"
+            tone="onPedestalSecondary"
+            onPress={runAction}
+          />
+        )}
+      </GluestackToast>
+    </FadeIn>
+  );
+}
