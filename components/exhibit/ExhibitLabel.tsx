@@ -1,0 +1,27 @@
+import type { ComponentProps, ReactNode } from 'react';
+
+import { Text } from '@/components/ui/Text';
+import type { ExhibitFields } from '@/domain/exhibits/exhibit';
+import { splitTitle } from '@/domain/exhibits/title';
+
+interface ExhibitLabelProps extends Omit<ComponentProps<typeof Text>, 'children' | 'face'> {
+  exhibit: Pick<ExhibitFields, 'title' | 'name' | 'isTitleEdited'>;
+  /** `stacked` starts the story on a new line. */
+  layout?: 'inline' | 'stacked';
+}
+
+export function ExhibitLabel({
+  exhibit,
+  layout = 'inline',
+  ...textProps
+}: ExhibitLabelProps): ReactNode {
+  const { heading, story } = splitTitle(exhibit);
+  return (
+    <Text variant="cardTitle" face="semibold" {...textProps}>
+      {heading}
+      {story !== '' && (
+        <Text face="italic">{layout === 'stacked' ? `\n${story.trimStart()}` : story}</Text>
+      )}
+    </Text>
+  );
+}
