@@ -5,9 +5,12 @@ import { exhibits } from '@/database/schema';
 import { getYearBounds } from '@/domain/dates/calendarDate';
 import type { CategoryCount, ReasonCount, TotalPaid } from '@/domain/statistics/statistics';
 
-/** Matches every exhibit when `year` is undefined. */
+/** The condition for an aggregate over one year. Matches every exhibit when `year` is undefined. */
 export function isLetGoInYear(year: number | undefined): SQL | undefined {
-  return year === undefined ? undefined : between(exhibits.letGoAt, ...getYearBounds(year));
+  if (year === undefined) return undefined;
+  // The unary plus disables the date index: for a large year, one sequential scan of the table is
+  // about twice as fast as a row lookup for each index entry.
+  return between(sql`+${exhibits.letGoAt}`, ...getYearBounds(year));
 }
 
 /** Most common first. A tie puts "other" last, and otherwise the earliest exhibit's reason first. */
