@@ -1,5 +1,5 @@
 import { Input, InputField } from '@gluestack-ui/themed';
-import { type ReactNode, type Ref, useState } from 'react';
+import { type FunctionComponent, type ReactNode, type Ref, useState } from 'react';
 import {
   type BlurEvent,
   type FocusEvent,
@@ -15,6 +15,9 @@ import { FieldError } from './FieldError';
 import { getTextStyle } from './getTextStyle';
 import { Text } from './Text';
 import { useTheme } from './useTheme';
+
+// gluestack forwards the ref to the TextInput, but declares it with the type of the props.
+const TextInputField = InputField as FunctionComponent<TextInputProps>;
 
 // On iOS, `value` and `maxLength` interrupt Japanese and Korean composition.
 type UncontrolledInputProps = Omit<TextInputProps, 'value' | 'maxLength' | 'style' | 'className'>;
@@ -79,7 +82,7 @@ export function TextField({
         }}
       >
         {leading}
-        <InputField
+        <TextInputField
           aria-label={label}
           keyboardAppearance={colorScheme}
           placeholderTextColor={colors.textSecondary}

@@ -1,6 +1,3 @@
-import CrimsonTextRegular from '@expo-google-fonts/crimson-text/400Regular/CrimsonText_400Regular.ttf';
-import CrimsonTextItalic from '@expo-google-fonts/crimson-text/400Regular_Italic/CrimsonText_400Regular_Italic.ttf';
-import CrimsonTextSemiBold from '@expo-google-fonts/crimson-text/600SemiBold/CrimsonText_600SemiBold.ttf';
 import { StyledProvider } from '@gluestack-style/react';
 import { useFonts } from 'expo-font';
 import { hide as hideSplashScreen } from 'expo-splash-screen';
@@ -9,20 +6,12 @@ import { setBackgroundColorAsync } from 'expo-system-ui';
 import { type PropsWithChildren, type ReactNode, useEffect } from 'react';
 import { useColorScheme } from 'react-native';
 
-import MateSmallCaps from '@/assets/fonts/MateSC-Regular.ttf';
 import { COLORS, RADII } from '@/constants/theme';
-import { FONT_FAMILIES } from '@/constants/typography';
 import { reportError } from '@/lib/reportError';
 
+import { FONT_SOURCES } from './fontSources';
 import { ThemeScope } from './ThemeScope';
 import { ToastProvider } from './ToastProvider';
-
-const FONT_SOURCES = {
-  [FONT_FAMILIES.smallCaps]: MateSmallCaps,
-  [FONT_FAMILIES.regular]: CrimsonTextRegular,
-  [FONT_FAMILIES.italic]: CrimsonTextItalic,
-  [FONT_FAMILIES.semibold]: CrimsonTextSemiBold,
-};
 
 // Controls take their colours from `useTheme`, so that they follow a nested `ThemeScope`.
 const GLUESTACK_CONFIG = { aliases: {}, tokens: { radii: RADII } };
