@@ -1,3 +1,6 @@
+import { useWidgetUpdates } from '@/hooks/useWidgetUpdates';
+
 export function WidgetEffects(): null {
+  useWidgetUpdates();
   return null;
 }
