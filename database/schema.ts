@@ -84,6 +84,15 @@ export const outbox = sqliteTable('outbox', {
   errorCode: text('error_code'),
 });
 
+/** The outbox of photos. Triggers add each photo that is taken on this device. */
+export const photoUploads = sqliteTable('photo_uploads', {
+  exhibitId: text('exhibit_id').notNull(),
+  photoId: text('photo_id').notNull(),
+  /** Increases whenever the server reports the photo missing. At 0 it accepts no upload yet. */
+  revision: integer('revision').notNull(),
+  errorCode: text('error_code'),
+});
+
 /** A request disappears with its exhibit, and when the exhibit's photo changes. */
 export const pedestalRequests = sqliteTable('pedestal_requests', {
   exhibitId: text('exhibit_id').notNull(),

@@ -8,19 +8,51 @@ import type { Services } from '@/services/services';
 const PHOTO_EDGE_PIXELS = 2048;
 const THUMBNAIL_EDGE_PIXELS = 640;
 
+type ImageServices = Pick<Services, 'fileStore' | 'imageEncoder'>;
+
+async function storeJpeg(
+  { fileStore, imageEncoder }: ImageServices,
+  sourceUri: string,
+  fileName: string,
+  maxEdgePixels: number,
+): Promise<void> {
+  const encodedUri = await imageEncoder.encodeJpeg(sourceUri, maxEdgePixels);
+  try {
+    await fileStore.moveToMedia(encodedUri, fileName);
+  } catch (error) {
+    fileStore.deleteTemporaryFile(encodedUri);
+    throw error;
+  }
+}
+
+/** Makes the thumbnail of a photo whose full-size file is stored. */
+export function storeThumbnail(services: ImageServices, photoId: string): Promise<void> {
+  const photoUri = services.fileStore.getMediaUri(getPhotoFileName(photoId, 'full'));
+  return storeJpeg(
+    services,
+    photoUri,
+    getPhotoFileName(photoId, 'thumbnail'),
+    THUMBNAIL_EDGE_PIXELS,
+  );
+}
+
 /**
  * Stores the image at `sourceUri` as an upright JPEG without metadata, with a thumbnail, and
  * returns its new photo id. Rejects with `UnreadableImageError` when it cannot be decoded.
  */
 export async function storePhoto(
-  { crypto, fileStore, imageEncoder }: Pick<Services, 'crypto' | 'fileStore' | 'imageEncoder'>,
+  services: ImageServices & Pick<Services, 'crypto'>,
   sourceUri: string,
 ): Promise<string> {
-  const photoId = crypto.createUuid();
-  const photoUri = await imageEncoder.encodeJpeg(sourceUri, PHOTO_EDGE_PIXELS);
-  const thumbnailUri = await imageEncoder.encodeJpeg(photoUri, THUMBNAIL_EDGE_PIXELS);
-  await fileStore.moveToMedia(photoUri, getPhotoFileName(photoId, 'full'));
-  await fileStore.moveToMedia(thumbnailUri, getPhotoFileName(photoId, 'thumbnail'));
+  const photoId = services.crypto.createUuid();
+  const photoFileName = getPhotoFileName(photoId, 'full');
+  await storeJpeg(services, sourceUri, photoFileName, PHOTO_EDGE_PIXELS);
+  try {
+    await storeThumbnail(services, photoId);
+  } catch (error) {
+    services.fileStore.deleteMedia(photoFileName);
+    throw error;
+  }
   return photoId;
 }
 

@@ -26,6 +26,8 @@ export interface FileStore {
 
   readBytes: (uri: string) => Promise<Uint8Array>;
   readBase64: (uri: string) => Promise<string>;
+  /** Reads a file bundled with the app; `assetId` is the value of its import. */
+  readAssetBase64: (assetId: number) => Promise<string>;
   openReader: (uri: string) => Promise<FileReader>;
 
   /** Replaces any temporary file named `fileName`. */

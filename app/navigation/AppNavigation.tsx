@@ -1,6 +1,8 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { type PropsWithChildren, type ReactNode, useState } from 'react';
 
+import { useNavigationTheme } from '@/components/ui/useNavigationTheme';
+
 import { AccountEffects } from '../effects/AccountEffects';
 import { CaptureEffects } from '../effects/CaptureEffects';
 import { ReviewEffects } from '../effects/ReviewEffects';
@@ -9,9 +11,10 @@ import { LINKING_OPTIONS } from './linking';
 import { RootStack } from './RootStack';
 
 export function AppNavigation({ children }: PropsWithChildren): ReactNode {
+  const theme = useNavigationTheme();
   const [isReady, setIsReady] = useState(false);
   return (
-    <NavigationContainer linking={LINKING_OPTIONS} onReady={() => setIsReady(true)}>
+    <NavigationContainer theme={theme} linking={LINKING_OPTIONS} onReady={() => setIsReady(true)}>
       <RootStack />
       {/* Effects may navigate, and none of them should delay the first frame. */}
       {isReady && (

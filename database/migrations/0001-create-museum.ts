@@ -67,6 +67,33 @@ export const CREATE_MUSEUM_STATEMENTS: readonly string[] = [
     PRIMARY KEY (record_type, record_id)
   ) STRICT`,
 
+  `CREATE INDEX refused_outbox_entries ON outbox (record_id) WHERE error_code IS NOT NULL`,
+
+  `CREATE TABLE photo_uploads (
+    exhibit_id TEXT NOT NULL PRIMARY KEY REFERENCES exhibits (id) ON DELETE CASCADE,
+    photo_id TEXT NOT NULL,
+    revision INTEGER NOT NULL,
+    error_code TEXT
+  ) STRICT`,
+  `CREATE INDEX refused_photo_uploads ON photo_uploads (exhibit_id) WHERE error_code IS NOT NULL`,
+  // A pulled photo arrives without its file, so only a photo from this device is queued.
+  `CREATE TRIGGER queue_photo_after_insert AFTER INSERT ON exhibits
+  WHEN new.photo_file_name IS NOT NULL AND new.photo_remote_id IS NOT NULL BEGIN
+    INSERT INTO photo_uploads VALUES (new.id, new.photo_remote_id, 0, NULL);
+  END`,
+  `CREATE TRIGGER queue_photo_after_update AFTER UPDATE OF photo_remote_id ON exhibits
+  WHEN old.photo_remote_id IS NOT new.photo_remote_id BEGIN
+    DELETE FROM photo_uploads WHERE exhibit_id = new.id;
+    INSERT INTO photo_uploads SELECT new.id, new.photo_remote_id, 0, NULL
+      WHERE new.photo_file_name IS NOT NULL;
+  END`,
+
+  `CREATE INDEX exhibits_missing_thumbnail ON exhibits (let_go_at, number)
+  WHERE (photo_remote_id IS NOT NULL AND photo_thumbnail_file_name IS NULL)
+    OR (cutout_remote_id IS NOT NULL AND cutout_thumbnail_file_name IS NULL)`,
+  `CREATE INDEX exhibits_missing_cutout ON exhibits (let_go_at, number)
+  WHERE cutout_remote_id IS NOT NULL AND cutout_file_name IS NULL`,
+
   `CREATE TABLE local_state (key TEXT NOT NULL PRIMARY KEY, value TEXT NOT NULL) STRICT`,
 
   `CREATE TABLE pedestal_requests (

@@ -1,30 +1,32 @@
 import { createEmitter } from '@/lib/emitter';
 import type { Clock } from '@/services/clock';
 
-const DAY_MS = 24 * 60 * 60 * 1000;
+export const DAY_MS = 24 * 60 * 60 * 1000;
 
-/** A clock that runs ahead of `baseClock` by an adjustable offset. */
+/** A clock that moves only when it is set or advanced. */
 export class FakeClock implements Clock {
-  private offsetMs = 0;
-  private timeZone: string | null = null;
+  private nowMs: number;
   private readonly changes = createEmitter();
   readonly subscribe = this.changes.subscribe;
 
-  constructor(private readonly baseClock: Clock) {
-    baseClock.subscribe(this.changes.emit);
+  constructor(
+    timestamp: string,
+    private timeZone: string,
+  ) {
+    this.nowMs = Date.parse(timestamp);
   }
 
-  getNowMs = (): number => this.baseClock.getNowMs() + this.offsetMs;
+  getNowMs = (): number => this.nowMs;
 
-  getTimeZone = (): string => this.timeZone ?? this.baseClock.getTimeZone();
+  getTimeZone = (): string => this.timeZone;
 
   setNow(timestamp: string): void {
-    this.offsetMs = Date.parse(timestamp) - this.baseClock.getNowMs();
+    this.nowMs = Date.parse(timestamp);
     this.changes.emit();
   }
 
   advanceDays(dayCount: number): void {
-    this.offsetMs += dayCount * DAY_MS;
+    this.nowMs += dayCount * DAY_MS;
     this.changes.emit();
   }
 
@@ -32,13 +34,4 @@ export class FakeClock implements Clock {
     this.timeZone = timeZone;
     this.changes.emit();
   }
-}
-
-/** Returns a clock that moves only when it is set or advanced. */
-export function createStoppedClock(timestamp: string, timeZone: string): FakeClock {
-  return new FakeClock({
-    getNowMs: () => Date.parse(timestamp),
-    getTimeZone: () => timeZone,
-    subscribe: createEmitter().subscribe,
-  });
 }

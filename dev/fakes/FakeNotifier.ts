@@ -21,33 +21,33 @@ export class FakeNotifier implements Notifier {
     clock.subscribe(() => this.deliverDueNotifications());
   }
 
-  async schedule(reviewId: string, atMs: number, title: string): Promise<void> {
+  schedule = async (reviewId: string, atMs: number, title: string): Promise<void> => {
     if (atMs <= this.clock.getNowMs()) {
       throw new Error(`Invalid atMs ${atMs}: expected a future instant`);
     }
     this.scheduled.push({ reviewId, atMs, title });
-  }
+  };
 
-  async cancel(reviewId: string): Promise<void> {
+  cancel = async (reviewId: string): Promise<void> => {
     this.scheduled = this.scheduled.filter((notification) => notification.reviewId !== reviewId);
-  }
+  };
 
-  async permission(): Promise<NotificationPermission> {
+  permission = async (): Promise<NotificationPermission> => {
     return this.currentPermission;
-  }
+  };
 
-  async requestPermission(): Promise<NotificationPermission> {
+  requestPermission = async (): Promise<NotificationPermission> => {
     if (this.currentPermission === 'undetermined') this.currentPermission = this.promptResult;
     return this.currentPermission;
-  }
+  };
 
-  async listScheduled(): Promise<ScheduledNotification[]> {
+  listScheduled = async (): Promise<ScheduledNotification[]> => {
     return [...this.scheduled];
-  }
+  };
 
-  async setChannelName(name: string): Promise<void> {
+  setChannelName = async (name: string): Promise<void> => {
     this.channelName = name;
-  }
+  };
 
   private deliverDueNotifications(): void {
     const nowMs = this.clock.getNowMs();

@@ -39,6 +39,10 @@ export class MemoryFileStore implements FileStore {
     return Buffer.from(this.getBytes(uri)).toString('base64');
   }
 
+  async readAssetBase64(assetId: number): Promise<string> {
+    return btoa(`asset ${assetId}`);
+  }
+
   async openReader(uri: string): Promise<FileReader> {
     const bytes = this.getBytes(uri);
     return {

@@ -2,7 +2,7 @@ import { createHash, randomUUID } from 'node:crypto';
 
 import { prepareDatabase } from '@/database/prepareDatabase';
 import { createBufferedEmitter } from '@/dev/fakes/bufferedEmitter';
-import { createStoppedClock } from '@/dev/fakes/FakeClock';
+import { FakeClock } from '@/dev/fakes/FakeClock';
 import { FakeImageEncoder } from '@/dev/fakes/FakeImageEncoder';
 import { FakeLocalization, toDeviceLocale } from '@/dev/fakes/FakeLocalization';
 import { FakeNetwork } from '@/dev/fakes/FakeNetwork';
@@ -41,7 +41,7 @@ export async function createFakeServices({
   prepareDatabase(database);
   initializeSettings(database, resolveLocale(deviceLocales).regionalCurrency);
 
-  const clock = createStoppedClock(now, timeZone);
+  const clock = new FakeClock(now, timeZone);
   const fileStore = new MemoryFileStore();
   const foreground = createEmitter();
   return {

@@ -1,0 +1,59 @@
+import type { DisposalMethod, ReasonCode } from '@/domain/exhibits/exhibit';
+
+import type { SamplePhotoName } from './samplePhotos';
+
+export interface SampleItem {
+  /** In the order of `LANGUAGES`. */
+  names: [en: string, es: string, ja: string, ko: string];
+  reasonCode: ReasonCode;
+  /** Days before today. */
+  daysAgo: [letGo: number, bought?: number, lastUsed?: number];
+  dollars?: number;
+  left?: DisposalMethod;
+  photo?: SamplePhotoName;
+  isOnPedestal?: boolean;
+}
+
+// prettier-ignore
+export const SAMPLE_ITEMS: SampleItem[] = [
+  { names: ['Chemistry textbook', 'Libro de química', '化学の教科書', '화학 교과서'], reasonCode: 'outgrown', daysAgo: [1040, 3200, 2560], dollars: 74, left: 'sold' },
+  { names: ['Futon', 'Sofá cama', 'ソファベッド', '소파베드'], reasonCode: 'no_space', daysAgo: [985, 2400, 1000], dollars: 260, left: 'given_away' },
+  { names: ['Party dress', 'Vestido de fiesta', 'パーティードレス', '파티 드레스'], reasonCode: 'never_used', daysAgo: [930, 1300], dollars: 120, left: 'sold' },
+  { names: ['Inkjet printer', 'Impresora', 'プリンター', '프린터'], reasonCode: 'broken', daysAgo: [860, 1700, 900], dollars: 89, left: 'recycled' },
+  { names: ['Fondue set', 'Juego de fondue', 'フォンデュ鍋', '퐁듀 냄비'], reasonCode: 'never_used', daysAgo: [800, 1500, 1499], left: 'donated' },
+  { names: ['Wall clock', 'Reloj de pared', '掛け時計', '벽시계'], reasonCode: 'changed_taste', daysAgo: [745] },
+  { names: ['Hiking boots', 'Botas de montaña', '登山靴', '등산화'], reasonCode: 'broken', daysAgo: [690, 2100, 720], dollars: 140, left: 'thrown_away' },
+  { names: ['Yoga mat', 'Esterilla de yoga', 'ヨガマット', '요가 매트'], reasonCode: 'duplicate', daysAgo: [640, 900, 880], dollars: 25, left: 'given_away' },
+  { names: ['Reading chair', 'Sillón de lectura', '読書用の椅子', '독서 의자'], reasonCode: 'no_space', daysAgo: [590, 1750, 630], dollars: 210, left: 'sold' },
+  { names: ['Old screenshots', 'Capturas de pantalla', '古いスクリーンショット', '오래된 스크린샷'], reasonCode: 'no_space', daysAgo: [540], left: 'deleted' },
+  { names: ['Headphones', 'Auriculares', 'ヘッドホン', '헤드폰'], reasonCode: 'broken', daysAgo: [500, 1250, 520], dollars: 99, left: 'recycled' },
+  { names: ['Silk blouse', 'Blusa de seda', 'シルクのブラウス', '실크 블라우스'], reasonCode: 'never_used', daysAgo: [455, 800], dollars: 68, left: 'donated' },
+  { names: ['Denim jacket', 'Chaqueta vaquera', 'デニムジャケット', '청재킷'], reasonCode: 'outgrown', daysAgo: [410, 1500, 700], dollars: 75, left: 'donated' },
+  { names: ['Perfume', 'Perfume', '香水', '향수'], reasonCode: 'changed_taste', daysAgo: [370, 700, 680], dollars: 62 },
+  { names: ['Weekly planner', 'Agenda semanal', '手帳', '다이어리'], reasonCode: 'never_used', daysAgo: [340, 730, 721], dollars: 18, left: 'recycled' },
+  { names: ['Board game', 'Juego de mesa', 'ボードゲーム', '보드게임'], reasonCode: 'never_used', daysAgo: [310, 600], dollars: 42, left: 'given_away' },
+  { names: ['Waffle maker', 'Gofrera', 'ワッフルメーカー', '와플 메이커'], reasonCode: 'no_space', daysAgo: [285, 900, 490], dollars: 35, left: 'sold' },
+  { names: ['Raincoat', 'Impermeable', 'レインコート', '우비'], reasonCode: 'duplicate', daysAgo: [260, 650, 440], dollars: 55, left: 'donated' },
+  { names: ['Glass vase', 'Jarrón de cristal', 'ガラスの花瓶', '유리 꽃병'], reasonCode: 'other', daysAgo: [235] },
+  { names: ['Tablet', 'Tableta', 'タブレット', '태블릿'], reasonCode: 'broken', daysAgo: [210, 1900, 300], dollars: 329, left: 'recycled' },
+  { names: ['High heels', 'Zapatos de tacón', 'ハイヒール', '하이힐'], reasonCode: 'never_used', daysAgo: [185, 500, 499], dollars: 90, left: 'sold' },
+  { names: ['Cookbook', 'Libro de recetas', '料理本', '요리책'], reasonCode: 'never_used', daysAgo: [160, 640], dollars: 30, left: 'given_away' },
+  { names: ['Curling iron', 'Rizador de pelo', 'ヘアアイロン', '고데기'], reasonCode: 'changed_taste', daysAgo: [140, 1000, 700], dollars: 40 },
+  { names: ['Side table', 'Mesa auxiliar', 'サイドテーブル', '협탁'], reasonCode: 'changed_taste', daysAgo: [120, 1100, 130], dollars: 60, left: 'sold' },
+  { names: ['Teddy bear', 'Oso de peluche', 'くまのぬいぐるみ', '곰인형'], reasonCode: 'outgrown', daysAgo: [100], left: 'given_away' },
+  { names: ['Corduroy trousers', 'Pantalón de pana', 'コーデュロイのパンツ', '코듀로이 바지'], reasonCode: 'outgrown', daysAgo: [84, 800, 380], dollars: 49, left: 'donated' },
+  { names: ['Phone charger', 'Cargador', '充電器', '충전기'], reasonCode: 'duplicate', daysAgo: [70], left: 'recycled' },
+  { names: ['Wool scarf', 'Bufanda de lana', 'ウールのマフラー', '울 목도리'], reasonCode: 'never_used', daysAgo: [55, 420], dollars: 32, left: 'donated' },
+  { names: ['Scented candle', 'Vela aromática', 'アロマキャンドル', '향초'], reasonCode: 'never_used', daysAgo: [42] },
+  { names: ['Blender', 'Batidora', 'ミキサー', '믹서기'], reasonCode: 'duplicate', daysAgo: [31, 400, 388], dollars: 59, left: 'given_away', photo: 'blender', isOnPedestal: true },
+  { names: ['Jigsaw', 'Rompecabezas', 'ジグソーパズル', '직소 퍼즐'], reasonCode: 'no_space', daysAgo: [20, 380, 366], dollars: 22, left: 'donated' },
+  { names: ['Fountain pen', 'Pluma estilográfica', '万年筆', '만년필'], reasonCode: 'never_used', daysAgo: [12, 700], dollars: 45 },
+  { names: ['Sneakers', 'Zapatillas', 'スニーカー', '운동화'], reasonCode: 'outgrown', daysAgo: [7, 900, 340], dollars: 85, left: 'donated', photo: 'sneaker', isOnPedestal: true },
+  { names: ['World atlas', 'Atlas del mundo', '世界地図帳', '세계 지도책'], reasonCode: 'no_space', daysAgo: [6, 2000, 1360], dollars: 38, left: 'donated', photo: 'book' },
+  { names: ['Table lamp', 'Lámpara de mesa', 'テーブルランプ', '탁상 조명'], reasonCode: 'changed_taste', daysAgo: [5, 1400, 60], dollars: 70, left: 'sold', photo: 'lamp', isOnPedestal: true },
+  { names: ['Wool sweater', 'Jersey de lana', 'ウールのセーター', '울 스웨터'], reasonCode: 'never_used', daysAgo: [4, 390], dollars: 79, left: 'donated', photo: 'sweater' },
+  { names: ['Stoneware mug', 'Taza de gres', '陶器のマグ', '도자기 머그'], reasonCode: 'broken', daysAgo: [3, 845, 5], dollars: 16, photo: 'mug' },
+  { names: ['Stockpot', 'Olla grande', '寸胴鍋', '곰솥'], reasonCode: 'no_space', daysAgo: [2, 600, 504], dollars: 48, left: 'given_away' },
+  { names: ['Linen shirt', 'Camisa de lino', 'リネンのシャツ', '리넨 셔츠'], reasonCode: 'never_used', daysAgo: [2] },
+  { names: ['Film camera', 'Cámara analógica', 'フィルムカメラ', '필름 카메라'], reasonCode: 'changed_taste', daysAgo: [0, 365, 334], dollars: 180, left: 'sold', photo: 'camera', isOnPedestal: true },
+];
