@@ -1,13 +1,22 @@
-import { and, eq, sql } from 'drizzle-orm';
+import { and, desc, eq, isNull, sql } from 'drizzle-orm';
 
 import { isOneOf } from '@/database/bulkStatements';
 import type { Database } from '@/database/database';
-import { outbox } from '@/database/schema';
+import { exhibits, outbox, reviews, settings, tombstones } from '@/database/schema';
 
-export type OutboxEntry = typeof outbox.$inferSelect;
+export type OutboxEntry = Omit<typeof outbox.$inferSelect, 'errorCode'>;
 export type RecordType = OutboxEntry['recordType'];
 
-/** Queues records for the next push. A queued record gets a new revision and loses its error. */
+const entryColumns = {
+  recordType: outbox.recordType,
+  recordId: outbox.recordId,
+  revision: outbox.revision,
+};
+
+/** A record that is already queued gets a new revision and loses its error. */
+const REQUEUE_ON_CONFLICT = sql`ON CONFLICT DO UPDATE SET revision = revision + 1, error_code = NULL`;
+
+/** Queues records for the next push. */
 export function enqueueRecords(
   database: Database,
   recordType: RecordType,
@@ -16,7 +25,20 @@ export function enqueueRecords(
   database.run(sql`
     INSERT INTO ${outbox} (record_type, record_id, revision)
     SELECT ${recordType}, value, 1 FROM json_each(${JSON.stringify(recordIds)}) WHERE true
-    ON CONFLICT DO UPDATE SET revision = revision + 1, error_code = NULL
+    ${REQUEUE_ON_CONFLICT}
+  `);
+}
+
+export function enqueueAllRecords(database: Database): void {
+  database.run(sql`
+    INSERT INTO ${outbox} (record_type, record_id, revision)
+    SELECT record_type, id, 1 FROM (
+      SELECT 'exhibit' AS record_type, id, number FROM ${exhibits}
+      UNION ALL SELECT 'exhibit', id, number FROM ${tombstones}
+      UNION ALL SELECT 'review', id, NULL FROM ${reviews}
+      UNION ALL SELECT 'settings', id, NULL FROM ${settings}
+    ) ORDER BY number
+    ${REQUEUE_ON_CONFLICT}
   `);
 }
 
@@ -28,5 +50,69 @@ export function dequeueRecords(
   database
     .delete(outbox)
     .where(and(eq(outbox.recordType, recordType), isOneOf(outbox.recordId, recordIds)))
+    .run();
+}
+
+/** Returns those of `recordIds` that have an entry, refused or not. */
+export function findQueuedIds(
+  database: Database,
+  recordType: RecordType,
+  recordIds: readonly string[],
+): string[] {
+  return database
+    .select({ recordId: outbox.recordId })
+    .from(outbox)
+    .where(and(eq(outbox.recordType, recordType), isOneOf(outbox.recordId, recordIds)))
+    .all()
+    .map((entry) => entry.recordId);
+}
+
+/**
+ * Lists exhibits first, the latest at the head. The server then knows the highest number before it
+ * renumbers anything, and a restoring device receives the top of the Gallery first.
+ */
+export function listPendingEntries(database: Database): OutboxEntry[] {
+  return database
+    .select(entryColumns)
+    .from(outbox)
+    .where(isNull(outbox.errorCode))
+    .orderBy(outbox.recordType, desc(sql`rowid`))
+    .all();
+}
+
+/** Removes and returns those of `entries` whose record has not been saved again. */
+export function completeEntries(
+  database: Database,
+  entries: readonly OutboxEntry[],
+): OutboxEntry[] {
+  const keys = entries.map(({ recordType, recordId, revision }) => [
+    recordType,
+    recordId,
+    revision,
+  ]);
+  return database
+    .delete(outbox)
+    .where(
+      sql`rowid IN (
+        SELECT ${outbox}.rowid FROM json_each(${JSON.stringify(keys)}) CROSS JOIN ${outbox}
+        ON record_type = value ->> 0 AND record_id = value ->> 1 AND revision = value ->> 2
+      )`,
+    )
+    .returning(entryColumns)
+    .all();
+}
+
+/** Excludes `entry` from pushes until its record is saved again. */
+export function refuseEntry(database: Database, entry: OutboxEntry, errorCode: string): void {
+  database
+    .update(outbox)
+    .set({ errorCode })
+    .where(
+      and(
+        eq(outbox.recordType, entry.recordType),
+        eq(outbox.recordId, entry.recordId),
+        eq(outbox.revision, entry.revision),
+      ),
+    )
     .run();
 }

@@ -1,5 +1,8 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 
+import { SyncEngineContext, useStartedSyncEngine } from '@/hooks/sync/useSyncEngine';
+
 export function SyncProvider({ children }: PropsWithChildren): ReactNode {
-  return children;
+  const engine = useStartedSyncEngine();
+  return <SyncEngineContext value={engine}>{children}</SyncEngineContext>;
 }

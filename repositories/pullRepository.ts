@@ -1,0 +1,96 @@
+import { sql } from 'drizzle-orm';
+
+import type { Database } from '@/database/database';
+import { exhibits, tombstones } from '@/database/schema';
+import type { ExhibitRecord, Tombstone } from '@/domain/exhibits/exhibit';
+import type { Review } from '@/domain/reviews/review';
+import type { Settings } from '@/domain/settings/settings';
+import { getRetainedFiles, MEDIA_FIELDS } from '@/domain/sync/media';
+
+import { storeExhibits, storeTombstones } from './exhibitRepository';
+import { dequeueRecords, findQueuedIds, type RecordType } from './outboxRepository';
+import { cancelHeldCutoutRequests, findQueuedRemovalIds } from './pedestalQueueRepository';
+import { findMediaByExhibitId, findTombstones } from './recordRepository';
+import { storeReviews } from './reviewRepository';
+import { SETTINGS_ID, storeSettings } from './settingsRepository';
+
+function getIds(records: readonly { id: string }[]): string[] {
+  return records.map((record) => record.id);
+}
+
+/**
+ * Returns the ids that a pull must not overwrite: those of deleted exhibits, and those of queued
+ * records, which the server merges and sends again after the push.
+ */
+function findProtectedIds(database: Database, recordType: RecordType, ids: string[]): Set<string> {
+  return new Set([
+    ...findQueuedIds(database, recordType, ids),
+    ...getIds(findTombstones(database, ids)),
+  ]);
+}
+
+function adoptNumbers(database: Database, records: readonly ExhibitRecord[]): void {
+  const numbersById = Object.fromEntries(records.map(({ id, number }) => [id, number]));
+  for (const table of [exhibits, tombstones]) {
+    database.run(sql`
+      UPDATE ${table} SET number = pulled.value
+      FROM json_each(${JSON.stringify(numbersById)}) AS pulled WHERE ${table.id} = pulled.key
+    `);
+  }
+}
+
+function omitRemovedCutouts(database: Database, records: ExhibitRecord[]): ExhibitRecord[] {
+  const removalIds = new Set(findQueuedRemovalIds(database, getIds(records)));
+  return records.map((record) =>
+    removalIds.has(record.id) ? { ...record, cutoutRemoteId: null } : record,
+  );
+}
+
+export function storePulledExhibits(
+  database: Database,
+  records: readonly ExhibitRecord[],
+): { hasNewMedia: boolean } {
+  if (records.length === 0) return { hasNewMedia: false };
+
+  const protectedIds = findProtectedIds(database, 'exhibit', getIds(records));
+  const protectedRecords = records.filter(({ id }) => protectedIds.has(id));
+  const otherRecords = records.filter(({ id }) => !protectedIds.has(id));
+  adoptNumbers(database, protectedRecords);
+  cancelHeldCutoutRequests(database, getIds(records.filter((record) => record.cutoutRemoteId)));
+
+  const replacements = omitRemovedCutouts(database, otherRecords);
+  const localMedia = findMediaByExhibitId(database, getIds(replacements));
+  storeExhibits(
+    database,
+    replacements.map((record) => ({
+      ...record,
+      ...getRetainedFiles(localMedia.get(record.id), record),
+    })),
+  );
+
+  const hasNewMedia = Object.values(MEDIA_FIELDS).some(({ id: field }) =>
+    replacements.some(
+      (record) => record[field] !== null && record[field] !== localMedia.get(record.id)?.[field],
+    ),
+  );
+  return { hasNewMedia };
+}
+
+/** A deletion wins over whatever this device has queued. */
+export function storePulledTombstones(database: Database, records: readonly Tombstone[]): void {
+  if (records.length === 0) return;
+  storeTombstones(database, records);
+  dequeueRecords(database, 'exhibit', getIds(records));
+}
+
+export function storePulledReviews(database: Database, records: readonly Review[]): void {
+  if (records.length === 0) return;
+  const protectedIds = findProtectedIds(database, 'review', getIds(records));
+  const replacements = records.filter(({ id }) => !protectedIds.has(id));
+  storeReviews(database, replacements);
+}
+
+export function storePulledSettings(database: Database, record: Settings): void {
+  const isQueued = findQueuedIds(database, 'settings', [SETTINGS_ID]).length > 0;
+  if (!isQueued) storeSettings(database, record);
+}

@@ -1,0 +1,54 @@
+import { isOneOf } from '@/database/bulkStatements';
+import type { Database } from '@/database/database';
+import { exhibits, tombstones } from '@/database/schema';
+import type { ExhibitRecord, Tombstone } from '@/domain/exhibits/exhibit';
+import type { ExhibitMedia } from '@/domain/sync/media';
+
+import { exhibitColumns } from './exhibitRepository';
+
+const {
+  photoFileName,
+  photoThumbnailFileName,
+  cutoutFileName,
+  cutoutThumbnailFileName,
+  ...recordColumns
+} = exhibitColumns;
+
+/** The selection that returns an exhibit's id and its `ExhibitMedia`. */
+export const mediaColumns = {
+  id: exhibits.id,
+  photoRemoteId: exhibits.photoRemoteId,
+  cutoutRemoteId: exhibits.cutoutRemoteId,
+  photoFileName,
+  photoThumbnailFileName,
+  cutoutFileName,
+  cutoutThumbnailFileName,
+};
+
+/** Returns exhibits without the file names, which never leave this device. */
+export function findExhibitRecords(
+  database: Database,
+  exhibitIds: readonly string[],
+): ExhibitRecord[] {
+  return database
+    .select(recordColumns)
+    .from(exhibits)
+    .where(isOneOf(exhibits.id, exhibitIds))
+    .all();
+}
+
+export function findMediaByExhibitId(
+  database: Database,
+  exhibitIds: readonly string[],
+): Map<string, ExhibitMedia> {
+  const rows = database
+    .select(mediaColumns)
+    .from(exhibits)
+    .where(isOneOf(exhibits.id, exhibitIds))
+    .all();
+  return new Map(rows.map((row) => [row.id, row]));
+}
+
+export function findTombstones(database: Database, exhibitIds: readonly string[]): Tombstone[] {
+  return database.select().from(tombstones).where(isOneOf(tombstones.id, exhibitIds)).all();
+}

@@ -1,0 +1,64 @@
+import type { Database } from '@/database/database';
+import {
+  completeEntries,
+  listPendingEntries,
+  type OutboxEntry,
+  type RecordType,
+  refuseEntry,
+} from '@/repositories/outboxRepository';
+import { reconcilePhotoUploads } from '@/repositories/photoUploadRepository';
+import { findExhibitRecords, findTombstones } from '@/repositories/recordRepository';
+import { findReviews } from '@/repositories/reviewRepository';
+import { getSettings, SETTINGS_ID } from '@/repositories/settingsRepository';
+
+import { type Schemas, sendBatch } from './api';
+import type { Session } from './syncContext';
+
+const MAX_BATCH_SIZE = 500;
+
+function getRecordIds(entries: readonly OutboxEntry[], recordType: RecordType): string[] {
+  return entries.filter((entry) => entry.recordType === recordType).map((entry) => entry.recordId);
+}
+
+function readBatch(database: Database, entries: OutboxEntry[]): Schemas['PushRequestInput'] {
+  const exhibitIds = getRecordIds(entries, 'exhibit');
+  return {
+    exhibits: [
+      ...findExhibitRecords(database, exhibitIds).map((record) => ({ ...record, deletedAt: null })),
+      ...findTombstones(database, exhibitIds),
+    ],
+    reviews: findReviews(database, getRecordIds(entries, 'review')),
+    settings: getRecordIds(entries, 'settings').length > 0 ? getSettings(database) : null,
+  };
+}
+
+function storeResponse(
+  database: Database,
+  entries: OutboxEntry[],
+  { rejectedRecords, missingMediaIds }: Schemas['PushResponse'],
+): void {
+  const acceptedEntries: OutboxEntry[] = [];
+  for (const entry of entries) {
+    const rejection = rejectedRecords.find(
+      ({ type, id }) => type === entry.recordType && (id ?? SETTINGS_ID) === entry.recordId,
+    );
+    if (rejection) refuseEntry(database, entry, rejection.code);
+    else acceptedEntries.push(entry);
+  }
+  // The response says nothing about the photo of an exhibit that was edited during the request.
+  const completedEntries = completeEntries(database, acceptedEntries);
+  reconcilePhotoUploads(database, getRecordIds(completedEntries, 'exhibit'), missingMediaIds);
+}
+
+/** Pushes the entries that the outbox has when it is called. Returns their count. */
+export async function pushChanges(session: Session): Promise<number> {
+  const { database } = session;
+  const pendingEntries = listPendingEntries(database);
+  for (let offset = 0; offset < pendingEntries.length; offset += MAX_BATCH_SIZE) {
+    const entries = pendingEntries.slice(offset, offset + MAX_BATCH_SIZE);
+    const response = await sendBatch(session, readBatch(database, entries));
+    database.transaction((transaction) => storeResponse(transaction, entries, response));
+    session.onOutboxChange();
+  }
+  return pendingEntries.length;
+}
