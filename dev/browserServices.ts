@@ -49,7 +49,7 @@ export async function createDevEnvironment(): Promise<DevEnvironment> {
   const fakeNotifier = new FakeNotifier(overrideClock(clock, settingsStore));
 
   const services: Services = {
-    apiUrl: getApiUrl(),
+    apiUrl: settingsStore.getSettings().apiUrl ?? getApiUrl(),
     openDatabase: () => database,
     appLifecycle: createDeviceAppLifecycle(),
     clock,

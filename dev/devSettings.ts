@@ -11,6 +11,8 @@ const devSettingsSchema = z.object({
   areNotificationsDenied: z.boolean().default(false),
   /** Null follows the device. */
   localeTag: z.string().nullable().default(null),
+  /** Lets a browser test use its own server. */
+  apiUrl: z.string().optional(),
   /** The subject of the test login. */
   testAccount: z.string().default('alice'),
 });

@@ -5,12 +5,25 @@ import { getNextEditedAt } from '@/domain/edits/editedAt';
 import { type Exhibit, type ExhibitFields, FIELD_GROUPS, type FieldGroup } from './exhibit';
 import { getNewPhotoState } from './exhibitFiles';
 import { type ExhibitInput, toExhibitFields, toExhibitInput } from './exhibitInput';
+import type { TitlePhrases } from './title';
 
 function isGeneratedGroup(group: FieldGroup, fields: ExhibitFields): boolean {
   return (
     (group.name === 'title' && !fields.isTitleEdited) ||
     (group.name === 'category' && !fields.isCategoryEdited)
   );
+}
+
+function applyChanges(
+  exhibit: Exhibit,
+  changes: Partial<ExhibitInput>,
+  phrases: TitlePhrases,
+): ExhibitFields {
+  const input = toExhibitInput(exhibit);
+  const fields = toExhibitFields({ ...input, ...changes }, phrases);
+  // An unrelated edit must not translate a title that was generated in another language.
+  const isTitleAffected = fields.title !== toExhibitFields(input, phrases).title;
+  return isTitleAffected ? fields : { ...fields, title: exhibit.title };
 }
 
 /**
@@ -22,7 +35,7 @@ export function editExhibit(
   changes: Partial<ExhibitInput>,
   { nowMs, titlePhrases }: EditContext,
 ): Exhibit {
-  const fields = toExhibitFields({ ...toExhibitInput(exhibit), ...changes }, titlePhrases);
+  const fields = applyChanges(exhibit, changes, titlePhrases);
   const changedGroups = FIELD_GROUPS.filter((group) =>
     group.fields.some((field) => fields[field] !== exhibit[field]),
   );
