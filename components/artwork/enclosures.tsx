@@ -119,6 +119,7 @@ function OvalFrame({ palette }: EnclosureProps): ReactNode {
 }
 
 interface Enclosure {
+  name: 'bellJar' | 'displayCase' | 'ovalFrame';
   Shape: (props: EnclosureProps) => ReactNode;
   iconCenterY: number;
   hasFloor: boolean;
@@ -128,10 +129,10 @@ interface Enclosure {
 export function selectEnclosure(exhibitNumber: number): Enclosure {
   switch (exhibitNumber % 3) {
     case 0:
-      return { Shape: BellJar, iconCenterY: 87, hasFloor: true };
+      return { name: 'bellJar', Shape: BellJar, iconCenterY: 87, hasFloor: true };
     case 1:
-      return { Shape: DisplayCase, iconCenterY: 69, hasFloor: true };
+      return { name: 'displayCase', Shape: DisplayCase, iconCenterY: 69, hasFloor: true };
     default:
-      return { Shape: OvalFrame, iconCenterY: 83, hasFloor: false };
+      return { name: 'ovalFrame', Shape: OvalFrame, iconCenterY: 83, hasFloor: false };
   }
 }

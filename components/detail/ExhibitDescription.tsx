@@ -1,0 +1,40 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { CategoryChip } from '@/components/exhibit/CategoryChip';
+import { ExhibitLabel } from '@/components/exhibit/ExhibitLabel';
+import { ExhibitNumber } from '@/components/exhibit/ExhibitNumber';
+import type { Exhibit } from '@/domain/exhibits/exhibit';
+import { getLifecycleTimeline } from '@/domain/exhibits/lifecycleTimeline';
+
+import { AddDatesPrompt } from './AddDatesPrompt';
+import { ExhibitFacts } from './ExhibitFacts';
+import { LifecycleCard } from './LifecycleCard';
+
+export function ExhibitDescription({ exhibit }: { exhibit: Exhibit }): ReactNode {
+  const navigation = useNavigation();
+  const timeline = getLifecycleTimeline(exhibit);
+  return (
+    <View className="gap-3 px-5 pb-2 pt-4">
+      <View className="pb-1.5">
+        <View className="flex-row flex-wrap items-center justify-between gap-x-3">
+          <ExhibitNumber number={exhibit.number} />
+          <CategoryChip category={exhibit.category} />
+        </View>
+        <ExhibitLabel role="heading" exhibit={exhibit} layout="stacked" variant="headline" />
+      </View>
+      {timeline ? (
+        <LifecycleCard timeline={timeline} />
+      ) : (
+        <AddDatesPrompt
+          hasPrice={exhibit.priceMinor !== null}
+          onPress={() =>
+            navigation.navigate('EditExhibit', { exhibitId: exhibit.id, section: 'priceAndDates' })
+          }
+        />
+      )}
+      <ExhibitFacts exhibit={exhibit} isLetGoDateIncluded={timeline === null} />
+    </View>
+  );
+}
