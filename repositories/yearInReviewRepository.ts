@@ -24,7 +24,11 @@ const featuredIdsByYear = defineLocalState(
 );
 
 /** Ranks pedestals first, then photos, then the longest time together. */
-export function listRankedExhibits(database: Database, year: number, limit: number): Exhibit[] {
+export function listRankedExhibits(
+  database: Database,
+  year: number,
+  limit = Number.MAX_SAFE_INTEGER,
+): Exhibit[] {
   return database
     .select(exhibitColumns)
     .from(exhibits)

@@ -6,10 +6,12 @@ export const MAX_ILLUSTRATED_EXHIBIT_COUNT = 630;
 
 export interface IllustratedExhibit {
   exhibit: Exhibit;
-  image: { type: ExhibitMedia['type']; dataUri: string } | null;
+  image: { type: ExhibitMedia['type']; base64: string } | null;
 }
 
 export interface CatalogueContent {
+  coverBase64: string;
+  fonts: { family: string; base64: string }[];
   illustratedExhibits: IllustratedExhibit[];
   /** The exhibits beyond `MAX_ILLUSTRATED_EXHIBIT_COUNT`, printed as one line each. */
   listedExhibits: Exhibit[];
