@@ -8,13 +8,15 @@ interface FadeInProps extends PropsWithChildren {
   /** The starting offset: a positive value rises into position, a negative one descends. */
   offsetY?: number;
   durationMs?: number;
+  isEnabled?: boolean;
   style?: ViewStyle;
 }
 
-/** Animates once, on mount. With Reduce Motion it is a short fade. */
+/** Animates once, on mount or when enabled. With Reduce Motion it is a short fade. */
 export function FadeIn({
   offsetY = 0,
   durationMs = DURATIONS_MS.fade,
+  isEnabled = true,
   style,
   children,
 }: FadeInProps): ReactNode {
@@ -32,7 +34,7 @@ export function FadeIn({
     <Animated.View
       style={[
         style,
-        {
+        isEnabled && {
           animationName: keyframes,
           animationDuration: isMotionReduced ? DURATIONS_MS.fade : durationMs,
           animationTimingFunction: 'ease-out',

@@ -1,11 +1,11 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { type PropsWithChildren, type ReactNode, type Ref, useContext } from 'react';
-import { ScrollView, View } from 'react-native';
+import { type ReactNode, type Ref, useContext } from 'react';
+import { ScrollView, type ScrollViewProps, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { KeyboardAvoidingBody } from './KeyboardAvoidingBody';
 
-interface ScreenBodyProps extends PropsWithChildren {
+interface ScreenBodyProps extends Pick<ScrollViewProps, 'children' | 'refreshControl'> {
   /** A `BottomBar`, pinned below the content and above the keyboard. */
   footer?: ReactNode;
   /** Replaces the default screen margins and section gap. */
@@ -17,6 +17,7 @@ export function ScreenBody({
   footer,
   className = 'gap-4 px-5 py-4',
   ref,
+  refreshControl,
   children,
 }: ScreenBodyProps): ReactNode {
   const insets = useSafeAreaInsets();
@@ -26,6 +27,7 @@ export function ScreenBody({
     <KeyboardAvoidingBody>
       <ScrollView
         ref={ref}
+        refreshControl={refreshControl}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={{ flexGrow: 1, paddingBottom }}
       >

@@ -1,0 +1,70 @@
+import { memo, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { ExhibitImage } from '@/components/exhibit/ExhibitImage';
+import { ExhibitLabel } from '@/components/exhibit/ExhibitLabel';
+import { ExhibitNumber } from '@/components/exhibit/ExhibitNumber';
+import { PressableScale } from '@/components/ui/PressableScale';
+import { Text } from '@/components/ui/Text';
+import { useTheme } from '@/components/ui/useTheme';
+import type { GalleryExhibit } from '@/domain/gallery/gallery';
+import { useLocale } from '@/hooks/useLocale';
+import { useServices } from '@/hooks/useServices';
+
+import { SelectionMark } from './SelectionMark';
+import { useGridLayout } from './useGridLayout';
+
+interface ExhibitCardProps {
+  exhibit: GalleryExhibit;
+  isSelecting: boolean;
+  isSelected: boolean;
+  onOpen: (exhibitId: string) => void;
+  onToggle: (exhibitId: string) => void;
+}
+
+export const ExhibitCard = memo(function ExhibitCard({
+  exhibit,
+  isSelecting,
+  isSelected,
+  onOpen,
+  onToggle,
+}: ExhibitCardProps): ReactNode {
+  const { t } = useTranslation('gallery');
+  const { shadows } = useTheme();
+  const { haptics } = useServices();
+  const { formatMonthAndDay } = useLocale();
+  const { cardWidth, imageHeight } = useGridLayout();
+
+  function toggleSelection(): void {
+    haptics.playFeedback('selection');
+    onToggle(exhibit.id);
+  }
+
+  return (
+    <PressableScale
+      role={isSelecting ? 'checkbox' : 'button'}
+      aria-checked={isSelecting ? isSelected : undefined}
+      accessibilityActions={isSelecting ? [] : [{ name: 'select', label: t('selection.select') }]}
+      className="grow rounded-card bg-surface"
+      style={{ width: cardWidth, boxShadow: shadows.exhibitCard }}
+      onAccessibilityAction={toggleSelection}
+      onLongPress={toggleSelection}
+      onPress={isSelecting ? toggleSelection : () => onOpen(exhibit.id)}
+    >
+      <View className="overflow-hidden rounded-t-card">
+        <ExhibitImage exhibit={exhibit} width={cardWidth} height={imageHeight} />
+      </View>
+      <View className="gap-1 px-3 pb-3 pt-2.5">
+        <View className="flex-row flex-wrap items-center justify-between gap-x-1">
+          <ExhibitNumber number={exhibit.number} />
+          <Text variant="footnote" tone="textSecondary">
+            {formatMonthAndDay(exhibit.letGoAt)}
+          </Text>
+        </View>
+        <ExhibitLabel exhibit={exhibit} layout="stacked" numberOfLines={3} />
+      </View>
+      {isSelecting && <SelectionMark isSelected={isSelected} />}
+    </PressableScale>
+  );
+});

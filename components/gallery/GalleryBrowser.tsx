@@ -1,0 +1,82 @@
+import { type ReactNode, useState } from 'react';
+import { View } from 'react-native';
+import { useAnimatedScrollHandler, useSharedValue } from 'react-native-reanimated';
+
+import { QueryView } from '@/components/ui/QueryView';
+import type { ExhibitSelection } from '@/hooks/gallery/useExhibitSelection';
+import { useGalleryExhibits } from '@/hooks/gallery/useGalleryExhibits';
+import type { GalleryView } from '@/hooks/gallery/useGalleryView';
+
+import { CaptureButton } from './CaptureButton';
+import { EmptyResult } from './EmptyResult';
+import { ExhibitGrid } from './ExhibitGrid';
+import { FilterSheet } from './FilterSheet';
+import { GalleryHeader } from './GalleryHeader';
+import { GalleryListHeader } from './GalleryListHeader';
+import { GridPlaceholder } from './GridPlaceholder';
+import { WORDMARK_HEIGHT } from './Wordmark';
+
+interface GalleryBrowserProps {
+  view: GalleryView;
+  selection: ExhibitSelection;
+  /** The years that have exhibits; at least one. */
+  exhibitYears: readonly number[];
+}
+
+export function GalleryBrowser({ view, selection, exhibitYears }: GalleryBrowserProps): ReactNode {
+  const query = useGalleryExhibits(view.filter, view.newExhibitId);
+  const [isFilterSheetOpen, setIsFilterSheetOpen] = useState(false);
+  const scrollOffset = useSharedValue(0);
+  const handleScroll = useAnimatedScrollHandler((event) => scrollOffset.set(event.contentOffset.y));
+  const isSearching = view.searchText !== null;
+  const topInset = isSearching ? 0 : WORDMARK_HEIGHT;
+
+  return (
+    <>
+      <GalleryHeader
+        view={view}
+        exhibitYears={exhibitYears}
+        selection={selection}
+        scrollOffset={scrollOffset}
+        onOpenFilters={() => setIsFilterSheetOpen(true)}
+      />
+      <View className="flex-1">
+        <QueryView query={query} placeholder={<GridPlaceholder topInset={topInset} />}>
+          {(result) => (
+            <ExhibitGrid
+              result={result}
+              selection={selection}
+              newExhibitId={view.newExhibitId}
+              topInset={topInset}
+              header={
+                <GalleryListHeader
+                  result={result}
+                  onRemoveFacet={(name) =>
+                    view.updateView({ facets: { ...view.facets, [name]: undefined } })
+                  }
+                />
+              }
+              emptyState={
+                <EmptyResult
+                  filter={result.filter}
+                  latestYear={Math.max(...exhibitYears)}
+                  onUpdateView={view.updateView}
+                />
+              }
+              onEndReached={() => void query.fetchNextPage({ cancelRefetch: false })}
+              onScroll={handleScroll}
+            />
+          )}
+        </QueryView>
+        {!isSearching && !selection.isSelecting && <CaptureButton />}
+      </View>
+      <FilterSheet
+        isOpen={isFilterSheetOpen}
+        facets={view.facets}
+        exhibitCount={query.data?.exhibitCount ?? 0}
+        onChange={(facets) => view.updateView({ facets })}
+        onClose={() => setIsFilterSheetOpen(false)}
+      />
+    </>
+  );
+}

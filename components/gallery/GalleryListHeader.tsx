@@ -1,0 +1,34 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { ChipGroup } from '@/components/ui/ChipGroup';
+import { RemovableChip } from '@/components/ui/RemovableChip';
+import type { Facets, GalleryResult } from '@/domain/gallery/gallery';
+
+import { ResultSummary } from './ResultSummary';
+import { useFacetLabels } from './useFacetLabels';
+
+interface GalleryListHeaderProps {
+  result: GalleryResult;
+  onRemoveFacet: (name: keyof Facets) => void;
+}
+
+export function GalleryListHeader({ result, onRemoveFacet }: GalleryListHeaderProps): ReactNode {
+  const { t } = useTranslation('gallery');
+  const facetLabels = useFacetLabels(result.filter);
+  return (
+    <View className="pt-1">
+      {facetLabels.length > 0 && (
+        <View className="-mb-1.5 px-5 pt-1.5">
+          <ChipGroup label={t('filters.active')} isLabelVisible={false} role="group">
+            {facetLabels.map(({ name, label }) => (
+              <RemovableChip key={name} label={label} onRemove={() => onRemoveFacet(name)} />
+            ))}
+          </ChipGroup>
+        </View>
+      )}
+      <ResultSummary result={result} />
+    </View>
+  );
+}

@@ -1,0 +1,68 @@
+import { useTranslation } from 'react-i18next';
+
+import { useToast } from '@/components/ui/useToast';
+import type { ExhibitInput } from '@/domain/exhibits/exhibitInput';
+import type { ExhibitSelection } from '@/hooks/gallery/useExhibitSelection';
+import { useRequestMissingPedestals } from '@/hooks/gallery/useRequestMissingPedestals';
+import { useDeleteExhibits, useUpdateExhibits } from '@/hooks/useExhibits';
+import { useIsOnline } from '@/hooks/useIsOnline';
+import { useServices } from '@/hooks/useServices';
+
+interface SelectionActions {
+  updateSelection: (changes: Partial<ExhibitInput>) => void;
+  requestSelectionPedestals: () => void;
+  deleteSelection: () => void;
+}
+
+/** Each action reports its outcome in a toast. A failed one keeps the selection. */
+export function useSelectionActions({
+  selectedIds,
+  clearSelection,
+}: ExhibitSelection): SelectionActions {
+  const { t } = useTranslation(['gallery', 'common']);
+  const { showToast } = useToast();
+  const { haptics } = useServices();
+  const isOnline = useIsOnline();
+  const updateExhibits = useUpdateExhibits();
+  const deleteExhibits = useDeleteExhibits();
+  const requestPedestals = useRequestMissingPedestals();
+  const exhibitIds = [...selectedIds];
+  const count = exhibitIds.length;
+
+  function reportSuccess(message: string): void {
+    haptics.playFeedback('success');
+    showToast({ message });
+    clearSelection();
+  }
+
+  function reportFailure(): void {
+    showToast({ message: t('common:errors.saveFailed') });
+  }
+
+  function reportPedestals(requestCount: number): void {
+    if (requestCount === 0) {
+      showToast({ message: t('selection.noPedestals') });
+    } else {
+      const key = isOnline ? 'selection.pedestalsPending' : 'selection.pedestalsQueued';
+      reportSuccess(t(key, { count: requestCount }));
+    }
+  }
+
+  return {
+    updateSelection: (changes) =>
+      updateExhibits.mutate(
+        { exhibitIds, changes },
+        {
+          onSuccess: () => reportSuccess(t('selection.updated', { count })),
+          onError: reportFailure,
+        },
+      ),
+    requestSelectionPedestals: () =>
+      requestPedestals.mutate(exhibitIds, { onSuccess: reportPedestals, onError: reportFailure }),
+    deleteSelection: () =>
+      deleteExhibits.mutate(exhibitIds, {
+        onSuccess: () => reportSuccess(t('selection.deleted', { count })),
+        onError: reportFailure,
+      }),
+  };
+}
