@@ -1,3 +1,5 @@
+import './global.css';
+
 import { registerRootComponent } from 'expo';
 import { preventAutoHideAsync } from 'expo-splash-screen';
 import { createElement, type ReactNode, useState } from 'react';

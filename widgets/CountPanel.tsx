@@ -13,7 +13,7 @@ const CAPTURE_URI = 'vitrine://capture';
 const LOGO_SIZE = 24;
 const DIGIT_WIDTH_EM = 0.52;
 
-const MIN_REGULAR_EDGE = 148;
+const MIN_REGULAR_SIZE: Size = { width: 134, height: 150 };
 const REGULAR_METRICS = { padding: 14, count: 44, caption: 15, button: 44, label: 16 };
 const COMPACT_METRICS = { padding: 9, count: 28, caption: 13, button: 36, label: 14 };
 
@@ -25,7 +25,7 @@ interface CountPanelProps {
 
 export function CountPanel({ text, size, colorScheme }: CountPanelProps): ReactElement {
   const colors = COLORS[colorScheme];
-  const isCompact = Math.min(size.width, size.height) < MIN_REGULAR_EDGE;
+  const isCompact = size.width < MIN_REGULAR_SIZE.width || size.height < MIN_REGULAR_SIZE.height;
   const metrics = isCompact ? COMPACT_METRICS : REGULAR_METRICS;
   const countWidth = size.width - 2 * metrics.padding - LOGO_SIZE;
   const countFontSize = Math.min(metrics.count, countWidth / (text.count.length * DIGIT_WIDTH_EM));

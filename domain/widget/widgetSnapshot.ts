@@ -24,12 +24,14 @@ export type WidgetSnapshot = z.infer<typeof widgetSnapshotSchema>;
 export type WidgetExhibit = NonNullable<WidgetSnapshot['latestExhibit']>;
 
 export function toWidgetExhibit(exhibit: Exhibit): WidgetExhibit {
+  const { cutoutThumbnailFileName, photoThumbnailFileName } = exhibit;
   return {
     number: exhibit.number,
     // An exhibit captured from a photo alone has no name.
     name: exhibit.name || exhibit.title,
     category: exhibit.category,
-    media: selectExhibitMedia(exhibit, 'thumbnail'),
+    // WidgetKit refuses to draw a widget that contains a full-size image.
+    media: selectExhibitMedia({ cutoutThumbnailFileName, photoThumbnailFileName }, 'thumbnail'),
   };
 }
 

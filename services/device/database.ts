@@ -17,11 +17,11 @@ type StatementResult = Pick<
   'changes' | 'lastInsertRowId' | 'getAllSync' | 'getFirstSync'
 >;
 
+type DriverStatement = Record<ExecuteMethod, (params: SQLiteBindParams) => StatementResult>;
+
 /** The part of `SQLiteDatabase` that Drizzle's driver calls. */
 interface DriverClient {
-  prepareSync: (
-    source: string,
-  ) => Record<ExecuteMethod, (params: SQLiteBindParams) => StatementResult>;
+  prepareSync: (source: string) => DriverStatement;
 }
 
 /**
@@ -34,9 +34,10 @@ function createFinalizingClient(connection: SQLiteDatabase): DriverClient {
     method: ExecuteMethod,
     params: SQLiteBindParams,
   ): StatementResult {
-    const statement = connection.prepareSync(source);
+    const statement: DriverStatement & { finalizeSync: () => void } =
+      connection.prepareSync(source);
     try {
-      const result: StatementResult = statement[method](params);
+      const result = statement[method](params);
       const rows = result.getAllSync();
       return {
         changes: result.changes,

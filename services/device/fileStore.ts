@@ -1,3 +1,4 @@
+import { Asset } from 'expo-asset';
 import { Directory, File, FileMode, Paths } from 'expo-file-system';
 import { Image } from 'expo-image';
 
@@ -27,6 +28,13 @@ async function openReader(uri: string): Promise<FileReader> {
     },
     close: () => handle.close(),
   };
+}
+
+/** In an Android release a font is a raw resource, which `downloadAsync` copies to the cache. */
+async function readAssetBase64(assetId: number): Promise<string> {
+  const { localUri } = await Asset.fromModule(assetId).downloadAsync();
+  if (!localUri) throw new Error(`Cannot read assetId ${assetId}: localUri is null`);
+  return new File(localUri).base64();
 }
 
 function createTemporaryFile(fileName: string): FileWriter {
@@ -72,6 +80,7 @@ export function createDeviceFileStore(): FileStore {
 
     readBytes: async (uri) => new File(uri).bytes(),
     readBase64: async (uri) => new File(uri).base64(),
+    readAssetBase64,
     openReader,
 
     createTemporaryFile,
