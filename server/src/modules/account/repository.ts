@@ -6,6 +6,8 @@ import { createOwnerChangedError, type OwnerTransaction } from './ownerLock.js';
 export interface Owner {
   id: string;
   version: number;
+  /** The epoch in which `version` is valid. */
+  epoch: string;
   linkedProviders: IdentityProvider[];
   hasRecoveryCode: boolean;
 }
@@ -16,7 +18,8 @@ export async function insertOwner(database: Database, ownerId: string): Promise<
 
 export async function findOwner(database: Database, ownerId: string): Promise<Owner | undefined> {
   const { rows } = await database.query<Owner>(
-    `SELECT id, version, recovery_code_hash IS NOT NULL AS "hasRecoveryCode",
+    `SELECT id, version, (SELECT epoch FROM sync_epoch),
+       recovery_code_hash IS NOT NULL AS "hasRecoveryCode",
        ARRAY(SELECT provider FROM identities WHERE owner_id = $1 ORDER BY 1) AS "linkedProviders"
      FROM owners WHERE id = $1`,
     [ownerId],

@@ -43,6 +43,7 @@ interface TombstoneRow {
 export type ExhibitRow = LiveRow | TombstoneRow;
 
 export const EXHIBIT_COLUMNS: (keyof LiveRow)[] = [
+  'id',
   'number',
   'name',
   'kind',

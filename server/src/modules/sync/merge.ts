@@ -53,9 +53,10 @@ function isIncomingPreferred<Group extends string, Fields extends SyncedRecord<G
 
   // 0 marks a default that the user never chose, so a new device must not replace the stored one.
   if (stored.editedAt[name] === 0) return false;
-  const serializeGroup = (record: Fields): string =>
-    JSON.stringify(fields.map((field) => record[field]));
-  return serializeGroup(incoming) > serializeGroup(stored);
+
+  const differingField = fields.find((field) => incoming[field] !== stored[field]);
+  if (differingField === undefined) return false;
+  return JSON.stringify(incoming[differingField]) > JSON.stringify(stored[differingField]);
 }
 
 function mergeGroups<Group extends string, Fields extends SyncedRecord<Group>>(

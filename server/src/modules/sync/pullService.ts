@@ -1,14 +1,11 @@
-import type { Pool } from 'pg';
-
 import type { Database } from '../../database/pool.js';
-import { withTransaction } from '../../database/transaction.js';
 import { getOwner } from '../account/repository.js';
 import { type Cursor, decodeCursorVersion, encodeCursor } from './cursor.js';
 import { listExhibits } from './exhibitRepository.js';
 import { listReviews } from './reviewRepository.js';
 import { MAX_BATCH_SIZE, type PullResponse, type RecordBatch } from './schemas.js';
 import { findSettings } from './settingsRepository.js';
-import { getEpoch, limitVersionRange, type VersionRange } from './versionRepository.js';
+import { limitVersionRange, type VersionRange } from './versionRepository.js';
 
 export async function listRecords(
   database: Database,
@@ -23,13 +20,17 @@ export async function listRecords(
   };
 }
 
-async function readPage(
+/**
+ * Reads the page after the cursor `since`. It needs no lock or snapshot: every version up to the
+ * owner's has committed, and a record that changes meanwhile moves past the returned cursor.
+ */
+export async function pullChanges(
   database: Database,
   ownerId: string,
   since: string | undefined,
 ): Promise<PullResponse> {
-  const { version, linkedProviders, hasRecoveryCode } = await getOwner(database, ownerId);
-  const latest: Cursor = { ownerId, epoch: await getEpoch(database), version };
+  const { epoch, version, linkedProviders, hasRecoveryCode } = await getOwner(database, ownerId);
+  const latest: Cursor = { ownerId, epoch, version };
   const sinceVersion = since ? decodeCursorVersion(since, latest) : 0;
   const pendingRange = { after: sinceVersion ?? 0, through: version };
   const pageRange = await limitVersionRange(database, ownerId, pendingRange, MAX_BATCH_SIZE);
@@ -43,13 +44,4 @@ async function readPage(
     linkedProviders,
     hasRecoveryCode,
   };
-}
-
-/** Reads the page after the cursor `since` from one snapshot, without blocking writers. */
-export function pullChanges(
-  pool: Pool,
-  ownerId: string,
-  since: string | undefined,
-): Promise<PullResponse> {
-  return withTransaction(pool, (client) => readPage(client, ownerId, since), 'REPEATABLE READ');
 }

@@ -15,6 +15,7 @@ interface ReviewRow {
 }
 
 const REVIEW_COLUMNS: (keyof ReviewRow)[] = [
+  'id',
   'due_at',
   'outcome',
   'answer',

@@ -34,6 +34,8 @@ export const syncRoutes: FastifyPluginAsyncZod<SyncDependencies> = async (app, d
     '/sync',
     {
       onRequest,
+      // Stored records were validated on push, so a page is not validated again.
+      serializerCompiler: () => JSON.stringify,
       schema: {
         operationId: 'pullChanges',
         summary: 'Read the next page of changed records',

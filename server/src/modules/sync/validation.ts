@@ -9,6 +9,8 @@ import {
 } from './recordSchemas.js';
 import type { PushEnvelope, RecordBatch, RejectedRecord } from './schemas.js';
 
+const compiledExhibitSchema = z.compile(exhibitRecordSchema);
+const compiledReviewSchema = z.compile(reviewSchema);
 const identifiedSchema = z.object({ id: z.string() });
 
 export interface FilteredBatch {
@@ -42,8 +44,10 @@ export function validateRecords(envelope: PushEnvelope): FilteredBatch {
     });
   }
 
-  const exhibits = parseRecords('exhibit', exhibitRecordSchema, envelope.exhibits).map(clearCutout);
-  const reviews = parseRecords('review', reviewSchema, envelope.reviews);
+  const exhibits = parseRecords('exhibit', compiledExhibitSchema, envelope.exhibits).map(
+    clearCutout,
+  );
+  const reviews = parseRecords('review', compiledReviewSchema, envelope.reviews);
   const [settings = null] =
     envelope.settings === null ? [] : parseRecords('settings', settingsSchema, [envelope.settings]);
   return { batch: { exhibits, reviews, settings }, rejectedRecords };

@@ -11,11 +11,6 @@ export interface VersionRange {
 
 export const ALL_VERSIONS: VersionRange = { after: 0, through: Number.MAX_SAFE_INTEGER };
 
-export async function getEpoch(database: Database): Promise<string> {
-  const result = await database.query<{ epoch: string }>('SELECT epoch FROM sync_epoch');
-  return getSingleRow(result).epoch;
-}
-
 export async function rotateEpoch(database: Database): Promise<void> {
   await database.query('UPDATE sync_epoch SET epoch = gen_random_uuid()');
 }
@@ -43,28 +38,25 @@ export async function limitVersionRange(
 }
 
 /**
- * Upserts `rows` in one statement, giving each the owner's next version. An existing row has its
- * `updatedColumns` overwritten; a column that the new row omits becomes NULL.
+ * Upserts the `columns` of `rows` in one statement, giving each row the owner's next version.
+ * A column that a row omits becomes NULL.
  */
 export async function saveVersionedRows(
   transaction: OwnerTransaction,
   table: 'exhibits' | 'reviews' | 'settings',
-  updatedColumns: string[],
+  columns: string[],
   rows: object[],
 ): Promise<void> {
   if (rows.length === 0) return;
   const firstVersion = await reserveVersions(transaction, rows.length);
-  const versionedRows = rows.map((row, index) => ({
-    owner_id: transaction.ownerId,
-    version: firstVersion + index,
-    ...row,
-  }));
-  const assignments = updatedColumns.map((column) => `${column} = excluded.${column}`);
+  const assignments = columns.map((column) => `${column} = excluded.${column}`);
   await transaction.client.query(
-    `INSERT INTO ${table} SELECT * FROM json_populate_recordset(NULL::${table}, $1)
+    `INSERT INTO ${table} (owner_id, version, ${columns.join()})
+     SELECT $1, $2 + ordinality - 1, ${columns.join()}
+     FROM jsonb_populate_recordset(NULL::${table}, $3) WITH ORDINALITY
      ON CONFLICT ON CONSTRAINT ${table}_pkey
-     DO UPDATE SET version = excluded.version, ${assignments.join(', ')}`,
-    [JSON.stringify(versionedRows)],
+     DO UPDATE SET version = excluded.version, ${assignments.join()}`,
+    [transaction.ownerId, firstVersion, JSON.stringify(rows)],
   );
 }
 
