@@ -1,12 +1,14 @@
 import { randomUUID } from 'node:crypto';
+import { Readable } from 'node:stream';
+import { setTimeout as sleep } from 'node:timers/promises';
 import sharp from 'sharp';
 import { describe, expect, it } from 'vitest';
 
 import { createClient, formatError } from '../support/client.js';
 import { buildExhibit, buildTombstone, createImage } from '../support/factories.js';
-import { useTestServer } from '../support/testServer.js';
+import { setUpTestServer } from '../support/testServer.js';
 
-const server = useTestServer();
+const server = setUpTestServer();
 
 async function uploadAndDownload(content: Buffer, variant = 'full') {
   const client = await createClient(server);
@@ -110,26 +112,34 @@ describe('POST /media', () => {
   });
 
   const multipartType = 'multipart/form-data; boundary=b';
-  const formatPart = (name: string) =>
-    `--b\r\nContent-Disposition: form-data; name="${name}"; filename="a.jpg"\r\n\r\nbytes`;
+  const formatPartHeader = (name: string) =>
+    `--b\r\nContent-Disposition: form-data; name="${name}"; filename="a.jpg"\r\n\r\n`;
+
+  async function postRawBody(body: string | Readable, contentType = multipartType) {
+    const { client, photoRemoteId } = await createPhotoReference();
+    const headers = { 'content-type': contentType, 'transfer-encoding': 'chunked' };
+    return client.request({ method: 'POST', url: `/media?id=${photoRemoteId}`, headers, body });
+  }
 
   it.each([
     ['a JSON body', 'application/json', '{}'],
     ['a body without a boundary', 'multipart/form-data', 'bytes'],
     ['a body without parts', multipartType, '--b--\r\n'],
-    ['a part with another name', multipartType, `${formatPart('photo')}\r\n--b--\r\n`],
-    ['an unterminated part', multipartType, formatPart('file')],
+    ['a part with another name', multipartType, `${formatPartHeader('photo')}bytes\r\n--b--\r\n`],
+    ['an unterminated part', multipartType, `${formatPartHeader('file')}bytes`],
   ])('answers %s with 400', async (_description, contentType, body) => {
-    const { client, photoRemoteId } = await createPhotoReference();
+    expect(formatError(await postRawBody(body, contentType))).toBe('400 invalid_request');
+  });
 
-    const response = await client.request({
-      method: 'POST',
-      url: `/media?id=${photoRemoteId}`,
-      headers: { 'content-type': contentType },
-      body,
-    });
+  it('refuses a file whose 25 MB limit falls between two chunks', async () => {
+    const chunks = [
+      formatPartHeader('file'),
+      Buffer.alloc(25 * 1024 * 1024),
+      'excess\r\n--b--\r\n',
+    ];
+    const body = Readable.from(chunks).map((chunk) => sleep(20, chunk));
 
-    expect(formatError(response)).toBe('400 invalid_request');
+    expect(formatError(await postRawBody(body))).toBe('413 payload_too_large');
   });
 
   it('refuses an id that no exhibit references', async () => {

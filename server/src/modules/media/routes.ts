@@ -1,32 +1,18 @@
 import fastifyMultipart from '@fastify/multipart';
-import type { FastifyRequest } from 'fastify';
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 
 import { ApiError, errorResponses } from '../../errors.js';
 import { documentBody } from '../../plugins/openApi.js';
 import { idParamsSchema } from '../../schemas.js';
+import { readFilePart } from './multipart.js';
 import {
   downloadQuerySchema,
   imageResponse,
-  MAX_UPLOAD_BYTES,
   mediaResponseSchema,
   uploadBodySchema,
   uploadQuerySchema,
 } from './schemas.js';
 import { type MediaDependencies, readMedia, uploadPhoto } from './service.js';
-
-async function readFilePart(request: FastifyRequest): Promise<Buffer> {
-  try {
-    const part = await request.file({ limits: { fileSize: MAX_UPLOAD_BYTES, parts: 1 } });
-    if (part?.fieldname === 'file') return await part.toBuffer();
-  } catch (cause) {
-    if (cause instanceof request.server.multipartErrors.RequestFileTooLargeError) {
-      throw new ApiError('payload_too_large', `Expected at most ${MAX_UPLOAD_BYTES} bytes`);
-    }
-    throw new ApiError('invalid_request', 'Malformed multipart/form-data body', { cause });
-  }
-  throw new ApiError('invalid_request', 'Expected one file part named "file"');
-}
 
 export const mediaRoutes: FastifyPluginAsyncZod<MediaDependencies> = async (app, dependencies) => {
   await app.register(fastifyMultipart);

@@ -3,8 +3,6 @@ import { z } from 'zod';
 import { uuidSchema } from '../../schemas.js';
 import { MEDIA_VARIANTS } from './mediaStore.js';
 
-export const MAX_UPLOAD_BYTES = 25 * 1024 * 1024;
-
 const binarySchema = z
   .custom<Buffer>((value) => Buffer.isBuffer(value))
   .meta({ type: 'string', format: 'binary' });

@@ -1,5 +1,4 @@
 import { randomBytes } from 'node:crypto';
-
 import type { Pool } from 'pg';
 
 import type { Limits } from '../../config.js';
