@@ -1,6 +1,5 @@
 import fs from 'node:fs/promises';
 import path from 'node:path';
-
 import { pino } from 'pino';
 
 import { buildApp } from '../src/app.js';

@@ -1,5 +1,4 @@
 import { constants as zlibConstants } from 'node:zlib';
-
 import fastifyCompress from '@fastify/compress';
 import fastifyHelmet from '@fastify/helmet';
 import { fastify, type FastifyBaseLogger, type FastifyInstance } from 'fastify';

@@ -28,7 +28,7 @@ export const errorCodeSchema = z
   ])
   .meta({ id: 'ErrorCode' });
 
-export type ErrorCode = z.infer<typeof errorCodeSchema>;
+type ErrorCode = z.infer<typeof errorCodeSchema>;
 
 const STATUS_CODES: Record<ErrorCode, number> = {
   invalid_request: 400,

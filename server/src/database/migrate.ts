@@ -1,5 +1,4 @@
 import path from 'node:path';
-
 import { runMigrations as migrateJobQueue } from 'graphile-worker';
 import { runner as runMigrations } from 'node-pg-migrate';
 import type { Logger } from 'pino';

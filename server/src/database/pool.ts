@@ -9,7 +9,7 @@ export type Database = pg.Pool | pg.ClientBase;
 /** Parses columns into their wire types. */
 function createTypeOverrides(): pg.CustomTypesConfig {
   const { DATE, INT8, TIMESTAMPTZ } = pg.types.builtins;
-  const parseTimestamp: (text: string) => Date = pg.types.getTypeParser(TIMESTAMPTZ);
+  const parseTimestamp = pg.types.getTypeParser(TIMESTAMPTZ) as (text: string) => Date;
   const overrides = new pg.TypeOverrides();
   // The default parser returns local midnight, which is another day in another time zone.
   overrides.setTypeParser(DATE, String);

@@ -4,9 +4,9 @@ import { expect, it } from 'vitest';
 import { pushChanges } from '../../src/modules/sync/pushService.js';
 import { createClient, formatError } from '../support/client.js';
 import { buildReview, buildSettings } from '../support/factories.js';
-import { useTestServer } from '../support/testServer.js';
+import { setUpTestServer } from '../support/testServer.js';
 
-const server = useTestServer();
+const server = setUpTestServer();
 
 async function createAndDeleteMuseum() {
   const subject = randomUUID();

@@ -10,9 +10,9 @@ import {
   buildTombstone,
   editExhibit,
 } from '../support/factories.js';
-import { useTestServer } from '../support/testServer.js';
+import { setUpTestServer } from '../support/testServer.js';
 
-const server = useTestServer();
+const server = setUpTestServer();
 
 const photoId = randomUUID();
 const exhibit = buildExhibit({ photoRemoteId: photoId });

@@ -4,9 +4,9 @@ import { beforeEach, describe, expect, it } from 'vitest';
 
 import { createClient, formatError } from '../support/client.js';
 import { buildExhibit, buildReview, buildTombstone } from '../support/factories.js';
-import { buildLimits, useTestServer } from '../support/testServer.js';
+import { buildLimits, setUpTestServer } from '../support/testServer.js';
 
-const server = useTestServer();
+const server = setUpTestServer();
 
 beforeEach(() => server.pool.query('DELETE FROM rate_limits'));
 

@@ -4,9 +4,9 @@ import { afterEach, expect, it } from 'vitest';
 
 import { createClient } from '../support/client.js';
 import { startMockApple } from '../support/mockApple.js';
-import { useTestServer } from '../support/testServer.js';
+import { setUpTestServer } from '../support/testServer.js';
 
-const server = useTestServer();
+const server = setUpTestServer();
 
 afterEach(() =>
   server.pool.query(

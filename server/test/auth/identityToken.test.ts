@@ -5,9 +5,9 @@ import { describe, expect, it } from 'vitest';
 import { createLocalIssuer, LOCAL_AUDIENCE } from '../../dev/localIssuer.js';
 import { createIdentityVerifier } from '../../src/modules/auth/identityVerifier.js';
 import { createClient, formatError } from '../support/client.js';
-import { issuer, useTestServer } from '../support/testServer.js';
+import { issuer, setUpTestServer } from '../support/testServer.js';
 
-const server = useTestServer();
+const server = setUpTestServer();
 const untrustedIssuer = createLocalIssuer();
 
 async function createClientWithClaims() {

@@ -3,9 +3,9 @@ import { describe, expect, it } from 'vitest';
 
 import { createClient, formatError } from '../support/client.js';
 import { answerReview, buildExhibit, buildReview, buildTombstone } from '../support/factories.js';
-import { useTestServer } from '../support/testServer.js';
+import { setUpTestServer } from '../support/testServer.js';
 
-const server = useTestServer();
+const server = setUpTestServer();
 
 /** `linked` is signed in with Google as `subject`; `anonymous` is a second installation. */
 async function createTwoDevices() {

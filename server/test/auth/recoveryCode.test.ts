@@ -4,9 +4,9 @@ import { expect, it } from 'vitest';
 import { hashRecoveryCode } from '../../src/modules/auth/secrets.js';
 import { createClient, formatError } from '../support/client.js';
 import { buildExhibits } from '../support/factories.js';
-import { useTestServer } from '../support/testServer.js';
+import { setUpTestServer } from '../support/testServer.js';
 
-const server = useTestServer();
+const server = setUpTestServer();
 
 async function issueRecoveryCode() {
   const owner = await createClient(server);

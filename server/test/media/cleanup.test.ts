@@ -4,9 +4,9 @@ import { expect, it } from 'vitest';
 import type { MediaStore } from '../../src/modules/media/mediaStore.js';
 import { createClient, formatError } from '../support/client.js';
 import { buildExhibit, buildTombstone, editExhibit } from '../support/factories.js';
-import { useTestServer } from '../support/testServer.js';
+import { setUpTestServer } from '../support/testServer.js';
 
-const server = useTestServer();
+const server = setUpTestServer();
 
 const photoRemoteId = randomUUID();
 const exhibit = buildExhibit({ photoRemoteId });

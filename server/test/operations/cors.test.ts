@@ -1,9 +1,9 @@
 import { expect, it } from 'vitest';
 
 import { createDevPlugin } from '../../dev/devPlugin.js';
-import { issuer, useTestServer } from '../support/testServer.js';
+import { issuer, setUpTestServer } from '../support/testServer.js';
 
-const server = useTestServer();
+const server = setUpTestServer();
 
 it.each([
   ['http://localhost:8081', true],

@@ -3,9 +3,9 @@ import { expect, it } from 'vitest';
 
 import { createClient, formatError } from '../support/client.js';
 import { generateDatabaseUrl } from '../support/database.js';
-import { useTestServer } from '../support/testServer.js';
+import { setUpTestServer } from '../support/testServer.js';
 
-const server = useTestServer();
+const server = setUpTestServer();
 
 function buildInstanceWithoutDatabase() {
   return server.buildInstance({ pool: new pg.Pool({ connectionString: generateDatabaseUrl() }) });

@@ -7,12 +7,12 @@ import { withConnection } from '../../src/database/connection.js';
 import { createClient } from '../support/client.js';
 import { buildExhibit, buildExhibits, buildReview } from '../support/factories.js';
 import { runCommand, spawnServer } from '../support/serverProcess.js';
-import { issuer, useTestServer } from '../support/testServer.js';
+import { issuer, setUpTestServer } from '../support/testServer.js';
 
 const DEV_ENTRY = ['dev/server.ts'];
 const PRODUCTION_ENTRY = ['--import', './test/support/mockKeySets.ts', 'src/server.ts'];
 
-const server = useTestServer();
+const server = setUpTestServer();
 
 /** Starts a second instance as a process. `client` calls the first instance, `post` the second. */
 async function spawnInstance(entry: string[], environment = {}) {

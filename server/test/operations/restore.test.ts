@@ -3,11 +3,11 @@ import { expect, it } from 'vitest';
 import { createClient, formatError } from '../support/client.js';
 import { buildExhibit, buildTombstone } from '../support/factories.js';
 import { runCommand } from '../support/serverProcess.js';
-import { useTestServer } from '../support/testServer.js';
+import { setUpTestServer } from '../support/testServer.js';
 
 const TABLES = ['sync_epoch', 'owners', 'sessions', 'exhibits', 'media'];
 
-const server = useTestServer();
+const server = setUpTestServer();
 const environment = { DATABASE_URL: server.databaseUrl };
 
 async function createBackup() {

@@ -37,7 +37,7 @@ interface TestServerOptions extends Partial<AppDependencies> {
 }
 
 /** Gives the calling suite an app with its own database and media directory. */
-export function useTestServer({ prepareDatabase, ...overrides }: TestServerOptions = {}) {
+export function setUpTestServer({ prepareDatabase, ...overrides }: TestServerOptions = {}) {
   const databaseUrl = generateDatabaseUrl();
   const mediaDirectory = path.join(os.tmpdir(), path.basename(new URL(databaseUrl).pathname));
   const logLines: string[] = [];

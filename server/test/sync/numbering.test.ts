@@ -3,9 +3,9 @@ import { expect, it } from 'vitest';
 import type { ExhibitRecord } from '../../src/modules/sync/recordSchemas.js';
 import { createClient } from '../support/client.js';
 import { buildExhibit, buildTombstone, editExhibit } from '../support/factories.js';
-import { useTestServer } from '../support/testServer.js';
+import { setUpTestServer } from '../support/testServer.js';
 
-const server = useTestServer();
+const server = setUpTestServer();
 
 function buildProposal(number: number, createdDay: number) {
   return buildExhibit({ number, createdAt: `2026-01-0${createdDay}T00:00:00.000Z` });

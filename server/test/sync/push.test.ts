@@ -11,9 +11,9 @@ import {
   buildTombstone,
   editExhibit,
 } from '../support/factories.js';
-import { useTestServer } from '../support/testServer.js';
+import { setUpTestServer } from '../support/testServer.js';
 
-const server = useTestServer();
+const server = setUpTestServer();
 
 describe('POST /sync', () => {
   it.each([

@@ -2,9 +2,9 @@ import { describe, expect, it } from 'vitest';
 
 import { createClient, formatError } from '../support/client.js';
 import { buildExhibit, buildExhibits, buildReview, buildSettings } from '../support/factories.js';
-import { useTestServer } from '../support/testServer.js';
+import { setUpTestServer } from '../support/testServer.js';
 
-const server = useTestServer();
+const server = setUpTestServer();
 
 describe('record validation', () => {
   it.each([

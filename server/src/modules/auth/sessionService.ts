@@ -1,5 +1,4 @@
 import { randomUUID } from 'node:crypto';
-
 import type { Pool } from 'pg';
 
 import type { Database } from '../../database/pool.js';
