@@ -6,6 +6,7 @@ import { resolveLocale } from '@/domain/locale/locale';
 import { createEmitter } from '@/lib/emitter';
 import type { MuseumChange } from '@/lib/museumChange';
 import { reportError } from '@/lib/reportError';
+import { deleteUnusedImportPhotos } from '@/repositories/importPhotoRepository';
 import { deleteObsoleteFiles } from '@/repositories/mediaFileRepository';
 import { initializeSettings } from '@/repositories/settingsRepository';
 import type { Services } from '@/services/services';
@@ -22,6 +23,7 @@ function openMuseum(services: Services, queryClient: QueryClient): Museum | null
       database,
       resolveLocale(services.localization.getLocales()).regionalCurrency,
     );
+    deleteUnusedImportPhotos(database, services.fileStore);
 
     const changes = createEmitter<MuseumChange>();
     changes.subscribe(() => void queryClient.invalidateQueries({ queryKey: [MUSEUM_QUERY_KEY] }));
