@@ -4,6 +4,9 @@ import { useTheme } from '@/components/ui/useTheme';
 
 import { createOpacityStops, GradientPath } from './gradientShapes';
 
+// Covers the anti-aliased last row of pixels when `endY` is the bottom of the drawing.
+const EDGE_OVERLAP = 1;
+
 interface BackgroundFadeProps {
   width: number;
   startY: number;
@@ -15,7 +18,7 @@ export function BackgroundFade({ width, startY, endY }: BackgroundFadeProps): Re
   const { colors } = useTheme();
   return (
     <GradientPath
-      d={`M0 ${startY}H${width}V${endY}H0z`}
+      d={`M0 ${startY}H${width}V${endY + EDGE_OVERLAP}H0z`}
       direction="vertical"
       stops={createOpacityStops(colors.pedestalBackground, [0, 0.35, 0.7, 0.92, 1])}
     />

@@ -54,6 +54,9 @@ export function BellJarIllustration({
   const isDark = colorScheme === 'dark';
   const glassOpacity = isDark ? 0.1 : 0.7;
   const shadowColor = isDark ? ARTWORK_COLORS.black : colors.emphasis;
+  const haloStops = isDark
+    ? createOpacityStops(colors.emphasis, [0.12, 0.07, 0])
+    : createOpacityStops(colors.header, [1, 0.6, 0]);
   const scale = size / VIEW_BOX_SIZE;
   return (
     <View aria-hidden style={{ width: size, height: size }}>
@@ -61,7 +64,7 @@ export function BellJarIllustration({
         <GradientPath
           d="M8 100a92 92 0 0 1 184 0a92 92 0 0 1-184 0"
           direction="vertical"
-          stops={createOpacityStops(colors.header, [1, 0.6, 0])}
+          stops={haloStops}
         />
         <GradientEllipse
           cx={100}

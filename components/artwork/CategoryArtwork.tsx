@@ -6,22 +6,17 @@ import { useTheme } from '@/components/ui/useTheme';
 import type { Category } from '@/domain/categories/category';
 import type { Size } from '@/domain/geometry/size';
 
-import { type ArtworkPalette, getArtworkPalette } from './artworkPalette';
+import { getArtworkPalette } from './artworkPalette';
 import { CATEGORY_ICONS } from './categoryIcons';
 import { ENCLOSURE_BOUNDS, selectEnclosure } from './enclosures';
-import { MotifFill } from './MotifFill';
+import { type ArtworkLayerProps, MotifFill } from './MotifFill';
 import { PositionedIcon } from './PositionedIcon';
 
 const MIN_ENCLOSURE_SIZE = 80;
 const ENCLOSED_ICON_SIZE = 48;
 const FLOOR_Y = 130;
 
-interface LayerProps extends Size {
-  category: Category;
-  palette: ArtworkPalette;
-}
-
-function CircleLayers({ category, palette, width, height }: LayerProps): ReactNode {
+function CircleLayers({ category, palette, width, height }: ArtworkLayerProps): ReactNode {
   const radius = Math.min(width, height) * 0.37;
   return (
     <>
@@ -54,7 +49,7 @@ function EnclosureLayers({
   width,
   height,
   exhibitNumber,
-}: LayerProps & { exhibitNumber: number }): ReactNode {
+}: ArtworkLayerProps & { exhibitNumber: number }): ReactNode {
   const { Shape, iconCenterY, hasFloor } = selectEnclosure(exhibitNumber);
   const scale = Math.min(width / ENCLOSURE_BOUNDS.width, height / ENCLOSURE_BOUNDS.height);
   const viewBox = { width: width / scale, height: height / scale };

@@ -15,8 +15,18 @@ interface GlowProps {
   centerX: number;
   centerY: number;
   radius: number;
+  opacity?: number;
 }
 
-export function Glow({ centerX, centerY, radius }: GlowProps): ReactNode {
-  return <GradientEllipse cx={centerX} cy={centerY} rx={radius} ry={radius} stops={GLOW_STOPS} />;
+export function Glow({ centerX, centerY, radius, opacity = 1 }: GlowProps): ReactNode {
+  return (
+    <GradientEllipse
+      cx={centerX}
+      cy={centerY}
+      rx={radius}
+      ry={radius}
+      fillOpacity={opacity}
+      stops={GLOW_STOPS}
+    />
+  );
 }

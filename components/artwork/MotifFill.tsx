@@ -1,43 +1,26 @@
-import { type ReactNode, useId } from 'react';
-import { Defs, Path, Pattern, Rect } from 'react-native-svg';
+import type { ReactNode } from 'react';
+import { Path } from 'react-native-svg';
 
-import { CATEGORY_MOTIFS, MOTIF_STROKE_WIDTH } from '@/constants/categoryMotifs';
+import { createMotifStrokes } from '@/constants/categoryMotifs';
 import type { Category } from '@/domain/categories/category';
+import type { Size } from '@/domain/geometry/size';
 
 import type { ArtworkPalette } from './artworkPalette';
 
-interface MotifFillProps {
+export interface ArtworkLayerProps extends Size {
   category: Category;
   palette: ArtworkPalette;
-  width: number;
-  height: number;
 }
 
-export function MotifFill({ category, palette, width, height }: MotifFillProps): ReactNode {
-  const patternId = useId();
-  const motif = CATEGORY_MOTIFS[category];
-  return (
-    <>
-      <Defs>
-        <Pattern
-          id={patternId}
-          width={motif.width}
-          height={motif.height}
-          patternUnits="userSpaceOnUse"
-        >
-          {motif.strokes.map(({ d, strokeWidth = MOTIF_STROKE_WIDTH, opacity = 1 }) => (
-            <Path
-              key={d}
-              d={d}
-              fill="none"
-              stroke={palette.foreground}
-              strokeWidth={strokeWidth}
-              strokeOpacity={opacity * palette.motifOpacity}
-            />
-          ))}
-        </Pattern>
-      </Defs>
-      <Rect width={width} height={height} fill={`url(#${patternId})`} />
-    </>
-  );
+export function MotifFill({ category, palette, ...size }: ArtworkLayerProps): ReactNode {
+  return createMotifStrokes(category, size).map(({ d, strokeWidth, opacity }, index) => (
+    <Path
+      key={index}
+      d={d}
+      fill="none"
+      stroke={palette.foreground}
+      strokeWidth={strokeWidth}
+      strokeOpacity={opacity * palette.motifOpacity}
+    />
+  ));
 }

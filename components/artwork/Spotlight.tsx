@@ -6,15 +6,17 @@ import { ARTWORK_COLORS } from '@/constants/artworkColors';
 import { Glow } from './Glow';
 import type { PlinthGeometry } from './Plinth';
 
-const BEAM_OPACITY = 0.21;
+const BEAM_OPACITY = 0.2;
 const RADIUS_PER_BEAM_LAYER = 12;
 
 /** `spread` runs from 0, the core of the beam, to 1, its outer edge. */
 function createBeamPath({ centerX, surfaceY, radius }: PlinthGeometry, spread: number): string {
   const topRadius = radius * (0.12 + 0.22 * spread);
-  const bottomRadius = radius * (1.15 + 0.44 * spread);
-  const bottomY = surfaceY + radius * 0.6;
-  return `M${centerX - topRadius} 0H${centerX + topRadius}L${centerX + bottomRadius} ${bottomY}H${centerX - bottomRadius}z`;
+  const bottomRadius = radius * (1 + 0.75 * spread);
+  // Layers of different lengths keep the 8-bit steps of their gradients from aligning as bands.
+  const topY = radius * (spread - 0.6) * 0.4;
+  const bottomY = surfaceY + radius * (0.2 + 0.8 * spread);
+  return `M${centerX - topRadius} ${topY}H${centerX + topRadius}L${centerX + bottomRadius} ${bottomY}H${centerX - bottomRadius}z`;
 }
 
 export function Spotlight({ plinth }: { plinth: PlinthGeometry }): ReactNode {

@@ -50,12 +50,12 @@ footer { bottom: 4.5cqw; color: ${colors.emphasis}; }
 .pedestal .surface { inset: 74% 16.5% 14%; border-radius: 50%; background: radial-gradient(closest-side, ${ARTWORK_COLORS.plinthEdge[0]}, ${ARTWORK_COLORS.plinthSurface[1]} 80%); box-shadow: 0 0.4cqw ${ARTWORK_COLORS.plinthEdge[2]}, 0 0.8cqw ${ARTWORK_COLORS.plinthEdge[3]}; }
 .pedestal img { left: 23%; top: 11%; width: 54%; height: 71%; object-fit: contain; object-position: bottom; }
 
-.motif { width: 100%; height: 100%; opacity: 0.15; }
+.motif { width: 100%; height: 100%; fill: none; stroke: currentColor; opacity: 0.15; }
 .enclosure { display: flex; align-items: center; justify-content: center; border: 0.15cqw solid; background: ${colors.surface}; }
 .icon { width: 7.4cqw; height: 7.4cqw; fill: none; stroke: currentColor; stroke-width: 0.9; stroke-linecap: round; stroke-linejoin: round; }
 .bellJar { inset: 16% 25% 14%; border-radius: 7cqw 7cqw 0 0; }
 .bellJar::before { content: ''; position: absolute; bottom: 100%; width: 1.3cqw; height: 1.3cqw; border: inherit; border-radius: 50%; background: inherit; }
-.displayCase { inset: 16% 21% 28%; }
+.displayCase { inset: 17% 20% 28%; border-radius: 0.5cqw 0.5cqw 0 0; outline: 0.08cqw solid; outline-offset: -0.9cqw; }
 .displayCase::before { content: ''; position: absolute; inset: 100% 0.8cqw -5cqw; border: solid; border-width: 0 0.6cqw; }
 .bellJar::after, .displayCase::after { content: ''; position: absolute; inset: 100% -1.2cqw -1.4cqw; border-radius: 0.4cqw; background: currentColor; }
 .ovalFrame { inset: 14% 23%; border-radius: 50%; outline: 0.5cqw solid; outline-offset: 0.35cqw; }

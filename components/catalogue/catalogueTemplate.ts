@@ -15,11 +15,11 @@ export const CATALOGUE_TEMPLATE = `<!doctype html>
 <body>
   <svg class="definitions" aria-hidden="true">
     {{#categories}}
-    <pattern id="{{category}}-motif" width="{{motif.width}}" height="{{motif.height}}" patternUnits="userSpaceOnUse">
+    <symbol id="{{category}}-motif" viewBox="0 0 {{motif.width}} {{motif.height}}" preserveAspectRatio="xMidYMid slice">
       {{#motif.strokes}}
-      <path d="{{d}}" fill="none" stroke="{{foreground}}" stroke-width="{{strokeWidth}}" stroke-opacity="{{opacity}}"/>
+      <path d="{{d}}" stroke-width="{{strokeWidth}}" stroke-opacity="{{opacity}}"/>
       {{/motif.strokes}}
-    </pattern>
+    </symbol>
     <symbol id="{{category}}-icon" viewBox="0 0 24 24">
       {{#iconElements}}<{{tagName}} {{#attributes}}{{name}}="{{value}}" {{/attributes}}/>{{/iconElements}}
     </symbol>
@@ -40,7 +40,7 @@ export const CATALOGUE_TEMPLATE = `<!doctype html>
         {{/cutout}}
         {{#artwork}}
         <div class="picture artwork" style="background: {{tint}}; color: {{foreground}}">
-          <svg class="motif" viewBox="0 0 169 156" preserveAspectRatio="xMidYMid slice"><rect width="169" height="156" fill="url(#{{category}}-motif)"/></svg>
+          <svg class="motif"><use href="#{{category}}-motif"/></svg>
           <div class="enclosure {{enclosure}}"><svg class="icon"><use href="#{{category}}-icon"/></svg></div>
         </div>
         {{/artwork}}

@@ -17,7 +17,7 @@ import { ExhibitDescription } from './ExhibitDescription';
 import { HeroImage } from './HeroImage';
 
 const HEADER_ROW_HEIGHT = 56;
-const HERO_HEIGHT_FRACTION = 0.31;
+const HERO_HEIGHT_FRACTION = 0.375;
 
 interface PhotoDetailProps {
   pedestal: ExhibitPedestal;
@@ -53,14 +53,12 @@ export function PhotoDetail({
         bounces={false}
         scrollEventThrottle={16}
         onScroll={({ nativeEvent }) =>
-          setIsHeroBehindHeader(nativeEvent.contentOffset.y < heroHeight - HEADER_ROW_HEIGHT)
+          setIsHeroBehindHeader(
+            nativeEvent.contentOffset.y < heroHeight - insets.top - HEADER_ROW_HEIGHT,
+          )
         }
       >
-        <HeroImage
-          exhibit={exhibit}
-          hasCutout={hasCutout}
-          visibleHeight={insets.top + heroHeight}
-        />
+        <HeroImage exhibit={exhibit} hasCutout={hasCutout} visibleHeight={heroHeight} />
         <View className="rounded-t-sheet bg-background pt-1">
           <ExhibitDescription exhibit={exhibit} />
         </View>

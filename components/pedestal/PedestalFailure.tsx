@@ -3,11 +3,11 @@ import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import ScanSearch from 'lucide-react-native/icons/scan-search';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { useSaveErrorToast } from '@/components/exhibit/useSaveErrorToast';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
+import { ThemeScope } from '@/components/ui/ThemeScope';
 import { useAnnouncement } from '@/components/ui/useAnnouncement';
 import { useToast } from '@/components/ui/useToast';
 import type { ExhibitPedestal, PedestalFailureCause } from '@/domain/pedestals/pedestalStatus';
@@ -51,7 +51,7 @@ export function PedestalFailure({
   }
 
   return (
-    <View className="gap-1">
+    <ThemeScope colorScheme="light" className="gap-1">
       <Notice
         variant="surface"
         icon={cause === 'no_subject' ? ScanSearch : CloudOff}
@@ -69,6 +69,6 @@ export function PedestalFailure({
       ) : (
         <RemovePedestalButton exhibitId={exhibit.id} />
       )}
-    </View>
+    </ThemeScope>
   );
 }

@@ -1,6 +1,6 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View, type ViewStyle } from 'react-native';
+import { ScrollView, useWindowDimensions, View, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Svg from 'react-native-svg';
 
@@ -11,7 +11,6 @@ import { MAX_CUTOUT_HEIGHT_RATIO, StandingCutout } from '@/components/exhibit/St
 import { useExhibitName } from '@/components/exhibit/useExhibitName';
 import { BottomBar } from '@/components/ui/BottomBar';
 import { FadeIn } from '@/components/ui/FadeIn';
-import { ScreenBody } from '@/components/ui/ScreenBody';
 import { DURATIONS_MS } from '@/constants/theme';
 import type { Exhibit } from '@/domain/exhibits/exhibit';
 import type { Size } from '@/domain/geometry/size';
@@ -23,11 +22,13 @@ import { PedestalHeader } from './PedestalHeader';
 import { RemovePedestalButton } from './RemovePedestalButton';
 
 const HEADER_CLEARANCE = 60;
+// Room for the label card and one row of actions.
+const MIN_HEIGHT_BELOW_SURFACE = 320;
 const SETTLE_DISTANCE = 8;
 const LAYER_STYLE: ViewStyle = { position: 'absolute', top: 0, left: 0, right: 0, bottom: 0 };
 
 function layOutPlinth({ width, height }: Size, topInset: number): PlinthGeometry {
-  const surfaceY = height * 0.51;
+  const surfaceY = Math.min(height * 0.51, height - MIN_HEIGHT_BELOW_SURFACE);
   const maxCutoutHeight = surfaceY - topInset - HEADER_CLEARANCE;
   return {
     centerX: width / 2,
@@ -50,45 +51,48 @@ export function ReadyPedestal({ exhibit, cutoutFileName }: ReadyPedestalProps): 
   const [stageHeight, setStageHeight] = useState(height);
   useFullSizeMedia(exhibit, 'cutout');
 
-  const footer = (
-    <BottomBar variant="plain" className="flex-row flex-wrap justify-center gap-x-2">
-      <AdjustButton exhibitId={exhibit.id} variant="plainLight" />
-      <View className="max-w-full">
-        <RemovePedestalButton exhibitId={exhibit.id} />
-      </View>
-    </BottomBar>
-  );
-
   return (
-    <ScreenBody className="pb-6" footer={footer}>
-      <View
-        aria-hidden
-        style={LAYER_STYLE}
-        onLayout={(event) => setStageHeight(event.nativeEvent.layout.height)}
-      >
-        <FadeIn durationMs={DURATIONS_MS.pedestal} style={LAYER_STYLE}>
-          <Svg width={width} height={stageHeight}>
-            <Spotlight plinth={plinth} />
-          </Svg>
-        </FadeIn>
-        <Svg width={width} height={stageHeight} style={LAYER_STYLE}>
-          <Plinth plinth={plinth} bottomY={stageHeight - 1} />
-          <BackgroundFade width={width} startY={labelY + plinth.radius * 0.3} endY={stageHeight} />
-        </Svg>
-        <FadeIn offsetY={-SETTLE_DISTANCE} durationMs={DURATIONS_MS.pedestal} style={LAYER_STYLE}>
-          <StandingCutout fileName={cutoutFileName} plinth={plinth} />
-        </FadeIn>
-      </View>
-      <View style={{ height: labelY }}>
-        <PedestalHeader exhibit={exhibit} />
+    <ScrollView bounces={false} contentContainerStyle={{ flexGrow: 1 }}>
+      <View className="grow pb-2">
         <View
-          accessible
-          role="img"
-          aria-label={t('cutoutLabel', { name: getExhibitName(exhibit) })}
-          className="flex-1"
-        />
+          aria-hidden
+          style={LAYER_STYLE}
+          onLayout={(event) => setStageHeight(event.nativeEvent.layout.height)}
+        >
+          <FadeIn durationMs={DURATIONS_MS.pedestal} style={LAYER_STYLE}>
+            <Svg width={width} height={stageHeight}>
+              <Spotlight plinth={plinth} />
+            </Svg>
+          </FadeIn>
+          <Svg width={width} height={stageHeight} style={LAYER_STYLE}>
+            <Plinth plinth={plinth} bottomY={stageHeight} />
+            <BackgroundFade
+              width={width}
+              startY={labelY + plinth.radius * 0.3}
+              endY={stageHeight}
+            />
+          </Svg>
+          <FadeIn offsetY={-SETTLE_DISTANCE} durationMs={DURATIONS_MS.pedestal} style={LAYER_STYLE}>
+            <StandingCutout fileName={cutoutFileName} plinth={plinth} />
+          </FadeIn>
+        </View>
+        <View style={{ height: labelY }}>
+          <PedestalHeader exhibit={exhibit} />
+          <View
+            accessible
+            role="img"
+            aria-label={t('cutoutLabel', { name: getExhibitName(exhibit) })}
+            className="flex-1"
+          />
+        </View>
+        <LabelCard exhibit={exhibit} />
       </View>
-      <LabelCard exhibit={exhibit} />
-    </ScreenBody>
+      <BottomBar variant="plain" className="flex-row flex-wrap justify-center gap-x-2">
+        <AdjustButton exhibitId={exhibit.id} variant="plainLight" />
+        <View className="max-w-full">
+          <RemovePedestalButton exhibitId={exhibit.id} />
+        </View>
+      </BottomBar>
+    </ScrollView>
   );
 }

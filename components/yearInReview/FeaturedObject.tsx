@@ -34,7 +34,7 @@ export function FeaturedObject({
   return (
     <View className="items-center justify-end" style={{ height: surfaceY + radius * 0.04 }}>
       <FramedPhoto frameWidth={radius * 0.15}>
-        <MediaImage style={{ width: radius * 1.06, height: radius * 1.24 }} {...imageProps} />
+        <MediaImage style={{ width: radius * 1.16, height: radius * 1.5 }} {...imageProps} />
       </FramedPhoto>
     </View>
   );

@@ -35,6 +35,10 @@ export function FeaturedStage({
   const getExhibitName = useExhibitName();
   const { height, columnWidth, columns } = layOutFeaturedExhibits(exhibits, width);
   const firstColumnX = (width - columnWidth * columns.length) / 2;
+  const plinths = columns.map(({ plinth }, index) => ({
+    ...plinth,
+    centerX: firstColumnX + index * columnWidth + plinth.centerX,
+  }));
   // The glow extends this far above the stage, behind the heading.
   const overflowHeight = height * 0.6;
 
@@ -51,12 +55,18 @@ export function FeaturedStage({
           viewBox={`0 ${-overflowHeight} ${width} ${overflowHeight + height}`}
         >
           <Glow centerX={width / 2} centerY={height * 0.33} radius={height * 0.93} />
-          {columns.map(({ plinth }, index) => (
-            <Plinth
+          {/* These keep dark objects on the outer plinths distinct from the background. */}
+          {plinths.map(({ centerX, surfaceY, radius }, index) => (
+            <Glow
               key={index}
-              plinth={{ ...plinth, centerX: firstColumnX + index * columnWidth + plinth.centerX }}
-              bottomY={height - 1}
+              centerX={centerX}
+              centerY={surfaceY - radius * 0.7}
+              radius={radius * 1.6}
+              opacity={0.55}
             />
+          ))}
+          {plinths.map((plinth, index) => (
+            <Plinth key={index} plinth={plinth} bottomY={height} />
           ))}
           <BackgroundFade width={width} startY={height * 0.74} endY={height} />
         </Svg>

@@ -2,12 +2,11 @@ import BookOpen from 'lucide-react-native/icons/book-open';
 import Share from 'lucide-react-native/icons/share';
 import type { ReactNode, RefObject } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { View } from 'react-native';
+import { View } from 'react-native';
 
 import { renderCatalogueHtml } from '@/components/catalogue/renderCatalogueHtml';
 import { BottomBar } from '@/components/ui/BottomBar';
 import { Button } from '@/components/ui/Button';
-import { ButtonRow } from '@/components/ui/ButtonRow';
 import { FONT_SOURCES } from '@/components/ui/fontSources';
 import { Notice } from '@/components/ui/Notice';
 import { useLocale } from '@/hooks/useLocale';
@@ -45,7 +44,7 @@ export function ShareActions({
       {shareCatalogue.isError && (
         <Notice variant="error" message={t('yearInReview:catalogue.failed')} />
       )}
-      <ButtonRow>
+      <View>
         <Button
           label={t('yearInReview:catalogue.save')}
           icon={BookOpen}
@@ -62,7 +61,7 @@ export function ShareActions({
           isDisabled={!isCardReady || shareCatalogue.isPending}
           onPress={shareImage.mutate}
         />
-      </ButtonRow>
+      </View>
     </BottomBar>
   );
 }

@@ -21,7 +21,7 @@ export function YearHeading({
   const count = summary.exhibitCount;
   const variant = isCompact ? 'subtitle' : 'headline';
   return (
-    <View className="z-10 items-center px-4">
+    <View className="z-10 items-center gap-1 px-4">
       <Text
         role="heading"
         variant="display"
