@@ -3,12 +3,12 @@ import { afterAll, beforeAll, describe, expect, it } from 'vitest';
 
 import { createBackgroundRemover } from '../../src/modules/pedestal/remover/backgroundRemover.js';
 import { createClient, formatError } from '../support/client.js';
-import { useTestServer } from '../support/testServer.js';
+import { setUpTestServer } from '../support/testServer.js';
 import { bookPhoto, decodeImage, drawImage, drawRectangle, getAlpha } from './images.js';
 import { type Client, postPedestal } from './requests.js';
 
 const backgroundRemover = createBackgroundRemover();
-const server = useTestServer({ backgroundRemover });
+const server = setUpTestServer({ backgroundRemover });
 afterAll(() => backgroundRemover.close());
 
 /** Matches within 5 pixels, because inference results differ slightly between processors. */

@@ -3,12 +3,12 @@ import { expect, it, onTestFinished } from 'vitest';
 import type { BackgroundRemoverOptions } from '../../src/modules/pedestal/remover/backgroundRemover.js';
 import { FULL_REGION } from '../../src/modules/pedestal/schemas.js';
 import { createClient, formatError } from '../support/client.js';
-import { useTestServer } from '../support/testServer.js';
+import { setUpTestServer } from '../support/testServer.js';
 import { bookPhoto } from './images.js';
 import { createObservedRemover } from './observedRemover.js';
 import { postPedestal } from './requests.js';
 
-const server = useTestServer();
+const server = setUpTestServer();
 
 /** Starts an app whose child process never responds and already has `requestCount` requests. */
 async function startBlockedApp(requestCount: number, options?: BackgroundRemoverOptions) {

@@ -5,11 +5,13 @@ import { fakeBackgroundRemover } from '../../dev/fakeBackgroundRemover.js';
 import type { Exhibit } from '../../src/modules/sync/recordSchemas.js';
 import { createClient, formatError } from '../support/client.js';
 import { buildTombstone, editExhibit } from '../support/factories.js';
-import { useTestServer } from '../support/testServer.js';
+import { setUpTestServer } from '../support/testServer.js';
 import { type Client, deletePedestal, postPedestal } from './requests.js';
 
 const removeBackground = vi.fn(fakeBackgroundRemover.removeBackground);
-const server = useTestServer({ backgroundRemover: { ...fakeBackgroundRemover, removeBackground } });
+const server = setUpTestServer({
+  backgroundRemover: { ...fakeBackgroundRemover, removeBackground },
+});
 const region = { x: 0.1, y: 0.2, width: 0.5, height: 0.6 };
 
 let client: Client;

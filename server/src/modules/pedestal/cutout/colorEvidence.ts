@@ -3,11 +3,9 @@ import {
   clamp,
   type ColorPlanes,
   createPlane,
-  dilateMask,
   erodeMask,
   getValue,
   invertMask,
-  multiplyPlanes,
   PIXEL_COUNT,
   sumPlane,
   thresholdPlane,
@@ -24,11 +22,7 @@ const MAX_FREQUENCY_RATIO = 8;
 const MIN_PROBABILITY = 1e-5;
 const CONFIDENT_PROBABILITY = 0.95;
 const SEPARATION_EXPONENT = 6;
-
-// On the outline, a background color is often a rim or a sole. Between two parts it rarely is.
-const OUTLINE_WEIGHT = 0.7;
-const GAP_WEIGHT = 5;
-const GAP_RADIUS = 12;
+const MAX_WEIGHT = 1.5;
 // Color cannot overrule a model that is certain, and adds little: shadows resemble dark subjects.
 const MIN_EVIDENCE = -9;
 const MAX_EVIDENCE = 1;
@@ -66,7 +60,7 @@ function measureEvidence(colorBins: Plane, probabilities: Plane): Plane {
     0,
   );
   // Color says little about a white cup on a white table, so the weight falls with the overlap.
-  const weight = (1 - overlap) ** SEPARATION_EXPONENT;
+  const weight = MAX_WEIGHT * (1 - overlap) ** SEPARATION_EXPONENT;
   const evidenceByBin = subject.map((frequency, bin) => {
     const ratio = (frequency + MIN_FREQUENCY) / (getValue(background, bin) + MIN_FREQUENCY);
     return weight * Math.log(Math.min(ratio, MAX_FREQUENCY_RATIO));
@@ -75,17 +69,9 @@ function measureEvidence(colorBins: Plane, probabilities: Plane): Plane {
   return blurPlane(evidence, 1);
 }
 
-/** Marks the pixels that lie within or between nearby parts that have the subject's colors. */
-function findEnclosedPixels(probabilities: Plane, evidence: Plane): Plane {
-  const parts = multiplyPlanes(thresholdPlane(probabilities, 0.5), thresholdPlane(evidence, 0));
-  return erodeMask(dilateMask(parts, GAP_RADIUS), GAP_RADIUS);
-}
-
 function updateProbabilities(probabilities: Plane, evidence: Plane): Plane {
-  const enclosed = findEnclosedPixels(probabilities, evidence);
   return createPlane((index) => {
-    const weight = enclosed[index] === 1 ? GAP_WEIGHT : OUTLINE_WEIGHT;
-    const logRatio = clamp(weight * getValue(evidence, index), MIN_EVIDENCE, MAX_EVIDENCE);
+    const logRatio = clamp(getValue(evidence, index), MIN_EVIDENCE, MAX_EVIDENCE);
     const probability = clamp(getValue(probabilities, index), MIN_PROBABILITY, 1 - MIN_PROBABILITY);
     const odds = (probability / (1 - probability)) * Math.exp(logRatio);
     return odds / (1 + odds);

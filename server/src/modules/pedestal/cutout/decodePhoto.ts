@@ -12,7 +12,7 @@ import {
 
 const MAX_IMAGE_SIZE = 1280;
 // The model needs some background around an object, which a tight region would leave out.
-const REGION_MARGIN = 0.12;
+const REGION_MARGIN = 0.06;
 
 export const RGBA_CHANNEL_COUNT = 4;
 export const ALPHA_OFFSET = 3;

@@ -4,7 +4,7 @@ const MIN_COVERAGE = 0.01;
 const MAX_COVERAGE = 0.85;
 const POSSIBLE_PROBABILITY = 0.1;
 const CERTAIN_PROBABILITY = 0.9;
-const MIN_CERTAIN_SHARE = 0.6;
+const MIN_CERTAIN_SHARE = 0.5;
 
 /** On a blank surface the model selects almost nothing, almost everything, or a faint patch. */
 export function hasClearSubject(probabilities: Plane, mask: Plane): boolean {

@@ -23,6 +23,8 @@ export interface InferenceProcess {
 export function startInferenceProcess(threadCount: number): InferenceProcess {
   const child = fork(CHILD_PATH, [String(threadCount)], {
     cwd: import.meta.dirname,
+    // With glibc's default of one arena per thread, freed image buffers keep growing the process.
+    env: { MALLOC_ARENA_MAX: '2', ...process.env },
     execArgv: NODE_ARGUMENTS,
     serialization: 'advanced',
   });
