@@ -13,6 +13,7 @@ const TRANSPILED_PACKAGES = [
   '@bacons',
   'lucide-react-native',
   'nativewind',
+  'uuid',
 ];
 
 const commonConfig = {

@@ -30,7 +30,8 @@ export const CREATE_MUSEUM_STATEMENTS: readonly string[] = [
     normalized_text TEXT NOT NULL
   ) STRICT`,
   `CREATE INDEX exhibits_by_number ON exhibits (number)`,
-  `CREATE INDEX exhibits_by_let_go_date ON exhibits (let_go_at, number)`,
+  // With the text in the index, a search reads table rows only for its matches.
+  `CREATE INDEX exhibits_by_let_go_date ON exhibits (let_go_at, number, normalized_text)`,
 
   `CREATE TABLE tombstones (
     id TEXT NOT NULL PRIMARY KEY,
