@@ -1,7 +1,7 @@
 import type { Category } from '@/domain/categories/category';
 import type { Size } from '@/domain/geometry/size';
 
-export const MOTIF_STROKE_WIDTH = 0.8;
+const MOTIF_STROKE_WIDTH = 0.8;
 
 interface MotifStroke {
   d: string;
@@ -14,7 +14,7 @@ interface MotifTile extends Size {
   strokes: (Pick<MotifStroke, 'd'> & Partial<MotifStroke>)[];
 }
 
-export const CATEGORY_MOTIFS: Record<Category, MotifTile> = {
+const CATEGORY_MOTIFS: Record<Category, MotifTile> = {
   clothing: { width: 14, height: 9, strokes: [{ d: 'm0 1l7 6 7-6' }] },
   shoes: { width: 16, height: 16, strokes: [{ d: 'm0 0l16 16m0-16l-16 16' }] },
   electronics: {

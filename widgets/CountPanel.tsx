@@ -4,8 +4,9 @@ import type { ReactElement } from 'react';
 import { FlexWidget, SvgWidget } from 'react-native-android-widget';
 
 import { COLORS, type ColorScheme } from '@/constants/theme';
+import type { Size } from '@/domain/geometry/size';
 
-import { createLogoSvg, type Size } from './widgetArtwork';
+import { createLogoSvg } from './widgetArtwork';
 import { WidgetLine } from './WidgetLine';
 import type { WidgetText } from './widgetText';
 

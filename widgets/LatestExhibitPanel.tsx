@@ -4,10 +4,10 @@ import type { ReactElement } from 'react';
 import { FlexWidget, SvgWidget } from 'react-native-android-widget';
 
 import { COLORS, type ColorScheme } from '@/constants/theme';
+import type { Size } from '@/domain/geometry/size';
 import type { WidgetExhibit } from '@/domain/widget/widgetSnapshot';
 
 import { createExhibitSvg } from './exhibitPicture';
-import type { Size } from './widgetArtwork';
 import { WidgetLine } from './WidgetLine';
 import type { WidgetText } from './widgetText';
 

@@ -4,11 +4,11 @@ import type { ReactElement } from 'react';
 import { FlexWidget } from 'react-native-android-widget';
 
 import { COLORS, type ColorScheme } from '@/constants/theme';
+import type { Size } from '@/domain/geometry/size';
 import type { WidgetSnapshot } from '@/domain/widget/widgetSnapshot';
 
 import { CountPanel } from './CountPanel';
 import { LatestExhibitPanel } from './LatestExhibitPanel';
-import type { Size } from './widgetArtwork';
 import { MIN_MEDIUM_WIDGET_WIDTH, MIN_WIDGET_EDGE } from './widgetConfig';
 import { formatWidgetText } from './widgetText';
 

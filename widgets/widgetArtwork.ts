@@ -1,19 +1,17 @@
 // Widgets cannot mount react-native-svg, so their artwork is SVG text. Android draws it directly;
 // plugins/withIosWidgetAssets.ts puts it in the iOS widget's asset catalogue.
 import { ARTWORK_COLORS } from '../constants/artworkColors';
-import { CATEGORY_MOTIFS, MOTIF_STROKE_WIDTH } from '../constants/categoryMotifs';
+import { createMotifStrokes } from '../constants/categoryMotifs';
 import { CATEGORY_COLORS, COLORS, type ColorScheme } from '../constants/theme';
 import type { Category } from '../domain/categories/category';
-
-export interface Size {
-  width: number;
-  height: number;
-}
+import type { Size } from '../domain/geometry/size';
 
 interface ViewBox extends Size {
   x: number;
   y: number;
 }
+
+const MOTIF_OPACITY = 0.13;
 
 // A scene's subject fills this box, with x = 0 at its centre. The background extends around it.
 const SUBJECT_SIZE: Size = { width: 190, height: 156 };
@@ -43,22 +41,12 @@ function createStops(colors: readonly string[], opacities: readonly number[] = [
     .join('');
 }
 
-// Tiles are repeated explicitly, because an asset catalogue supports only part of SVG.
 function createMotif(category: Category, viewBox: ViewBox): string {
-  const { width, height, strokes } = CATEGORY_MOTIFS[category];
-  const tile = strokes
-    .map(
-      ({ d, strokeWidth = MOTIF_STROKE_WIDTH, opacity = 1 }) =>
-        `<path d="${d}" stroke-width="${strokeWidth}" stroke-opacity="${opacity * 0.13}"/>`,
-    )
-    .join('');
-  const tiles: string[] = [];
-  for (let y = Math.floor(viewBox.y); y < viewBox.y + viewBox.height; y += height) {
-    for (let x = Math.floor(viewBox.x); x < viewBox.x + viewBox.width; x += width) {
-      tiles.push(`<g transform="translate(${x} ${y})">${tile}</g>`);
-    }
-  }
-  return tiles.join('');
+  const paths = createMotifStrokes(category, viewBox).map(
+    ({ d, strokeWidth, opacity }) =>
+      `<path d="${d}" stroke-width="${strokeWidth}" stroke-opacity="${opacity * MOTIF_OPACITY}"/>`,
+  );
+  return `<g transform="translate(${viewBox.x} ${viewBox.y})">${paths.join('')}</g>`;
 }
 
 export function createLogoSvg(colorScheme: ColorScheme): string {
