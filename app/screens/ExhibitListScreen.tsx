@@ -50,7 +50,7 @@ export function ExhibitListScreen({
             emptyState={
               <EmptyGrid icon={Search} title={t('noMatch.title')} hint={t('noMatch.listHint')} />
             }
-            onEndReached={() => void query.fetchNextPage({ cancelRefetch: false })}
+            onEndReached={query.loadNextPage}
           />
         )}
       </QueryView>

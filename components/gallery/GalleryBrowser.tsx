@@ -63,7 +63,7 @@ export function GalleryBrowser({ view, selection, exhibitYears }: GalleryBrowser
                   onUpdateView={view.updateView}
                 />
               }
-              onEndReached={() => void query.fetchNextPage({ cancelRefetch: false })}
+              onEndReached={query.loadNextPage}
               onScroll={handleScroll}
             />
           )}

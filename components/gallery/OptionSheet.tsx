@@ -31,6 +31,7 @@ export function OptionSheet<Value extends string | null>({
           <Chip
             key={value}
             role="button"
+            isStretched
             label={getLabel(value)}
             onPress={() => selectValue(value)}
           />

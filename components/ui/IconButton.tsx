@@ -4,13 +4,18 @@ import type { ReactNode } from 'react';
 import { Icon } from './Icon';
 import { PressableScale } from './PressableScale';
 
-const FILL_CLASSES = { plain: '', surface: 'bg-surface', onDark: 'bg-pedestalControl' };
+const VARIANTS = {
+  plain: { fillClass: 'bg-transparent', tone: 'textPrimary', size: 24 },
+  subtle: { fillClass: 'bg-transparent', tone: 'textSecondary', size: 20 },
+  surface: { fillClass: 'bg-surface', tone: 'textPrimary', size: 22 },
+  onDark: { fillClass: 'bg-pedestalControl', tone: 'onPedestal', size: 22 },
+} as const;
 
 interface IconButtonProps {
   icon: LucideIcon;
   label: string;
   onPress: () => void;
-  variant?: keyof typeof FILL_CLASSES;
+  variant?: keyof typeof VARIANTS;
   isDisabled?: boolean;
 }
 
@@ -21,14 +26,15 @@ export function IconButton({
   variant = 'plain',
   isDisabled,
 }: IconButtonProps): ReactNode {
+  const { fillClass, tone, size } = VARIANTS[variant];
   return (
     <PressableScale
       aria-label={label}
-      className={`h-11 w-11 items-center justify-center rounded-full ${FILL_CLASSES[variant]}`}
+      className={`h-11 w-11 items-center justify-center rounded-full ${fillClass}`}
       disabled={isDisabled}
       onPress={() => onPress()}
     >
-      <Icon icon={icon} size={22} tone={variant === 'onDark' ? 'onPedestal' : 'textPrimary'} />
+      <Icon icon={icon} size={size} tone={tone} />
     </PressableScale>
   );
 }

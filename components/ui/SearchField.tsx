@@ -40,7 +40,14 @@ export function SearchField({ onChangeText, ...fieldProps }: SearchFieldProps): 
       enterKeyHint="search"
       leading={<Icon icon={Search} tone="emphasis" />}
       trailing={
-        hasText && <IconButton icon={CircleX} label={t('actions.clear')} onPress={clearText} />
+        hasText && (
+          <IconButton
+            icon={CircleX}
+            variant="subtle"
+            label={t('actions.clear')}
+            onPress={clearText}
+          />
+        )
       }
       onChangeText={changeText}
       {...fieldProps}

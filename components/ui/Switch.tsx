@@ -62,6 +62,7 @@ export function Switch({
         ]}
       >
         <GluestackSwitch
+          accessible
           aria-label={label}
           value={value}
           onValueChange={changeValue}

@@ -1,6 +1,6 @@
 import { type ReactNode, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 import Animated from 'react-native-reanimated';
 
 import { useServices } from '@/hooks/useServices';
@@ -10,8 +10,8 @@ import { PressableScale } from './PressableScale';
 import { Text } from './Text';
 import { useTheme } from './useTheme';
 
-// A selected tab that starts further right is scrolled back to this position.
-const MAX_SELECTED_TAB_X = 140;
+// Leaves part of the next tab in view, as a sign that the row scrolls.
+const NEXT_TAB_VISIBLE_WIDTH = 32;
 
 interface YearTabsProps<Year> {
   /** In display order. A null entry is the "All years" tab. */
@@ -32,8 +32,9 @@ export function YearTabs<Year extends number | null>({
   const { colors } = useTheme();
   const { haptics } = useServices();
   const scrollRef = useRef<ScrollView>(null);
-  const [tabOffsets, setTabOffsets] = useState<ReadonlyMap<Year, number>>(new Map());
-  const scrollOffset = Math.max(0, (tabOffsets.get(selectedYear) ?? 0) - MAX_SELECTED_TAB_X);
+  const [tabEnds, setTabEnds] = useState<ReadonlyMap<Year, number>>(new Map());
+  const maxTabEnd = useWindowDimensions().width - Math.max(endInset, NEXT_TAB_VISIBLE_WIDTH);
+  const scrollOffset = Math.max(0, (tabEnds.get(selectedYear) ?? 0) - maxTabEnd);
 
   useEffect(() => {
     scrollRef.current?.scrollTo({ x: scrollOffset });
@@ -61,7 +62,7 @@ export function YearTabs<Year extends number | null>({
               aria-selected={isSelected}
               className="min-h-11 px-3"
               onLayout={({ nativeEvent: { layout } }) =>
-                setTabOffsets((offsets) => new Map(offsets).set(year, layout.x))
+                setTabEnds((ends) => new Map(ends).set(year, layout.x + layout.width))
               }
               onPress={() => selectYear(year)}
             >

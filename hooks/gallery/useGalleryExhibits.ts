@@ -1,10 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import {
-  type InfiniteData,
-  keepPreviousData,
-  useInfiniteQuery,
-  type UseInfiniteQueryResult,
-} from '@tanstack/react-query';
+import { type InfiniteData, keepPreviousData, useInfiniteQuery } from '@tanstack/react-query';
 
 import type { ExhibitFilter } from '@/domain/exhibits/exhibitFilter';
 import type { GalleryResult } from '@/domain/gallery/gallery';
@@ -17,6 +12,13 @@ import {
 import { useMuseum } from '../useMuseum';
 import { MUSEUM_QUERY_KEY } from '../useMuseumQuery';
 
+interface GalleryQuery {
+  data: GalleryResult | undefined;
+  isError: boolean;
+  refetch: () => Promise<unknown>;
+  loadNextPage: () => void;
+}
+
 function mergePages({ pages }: InfiniteData<GalleryResult>): GalleryResult {
   const { filter = {}, exhibitCount = 0 } = pages[0] ?? {};
   return { filter, exhibitCount, exhibits: pages.flatMap((page) => page.exhibits) };
@@ -26,12 +28,9 @@ function mergePages({ pages }: InfiniteData<GalleryResult>): GalleryResult {
  * A change to the museum reads every loaded page again. A new `resetKey` starts over from the
  * first page instead.
  */
-export function useGalleryExhibits(
-  filter: ExhibitFilter,
-  resetKey?: string,
-): UseInfiniteQueryResult<GalleryResult> {
+export function useGalleryExhibits(filter: ExhibitFilter, resetKey?: string): GalleryQuery {
   const { database } = useMuseum();
-  return useInfiniteQuery({
+  const { data, isError, refetch, hasNextPage, fetchNextPage } = useInfiniteQuery({
     queryKey: [MUSEUM_QUERY_KEY, 'gallery', filter, resetKey],
     queryFn: ({ pageParam }) => ({
       ...listGalleryPage(database, filter, pageParam),
@@ -47,4 +46,11 @@ export function useGalleryExhibits(
     enabled: useIsFocused(),
     gcTime: 0,
   });
+
+  function loadNextPage(): void {
+    // Cancelling a refetch would leave the loaded pages stale.
+    if (hasNextPage) void fetchNextPage({ cancelRefetch: false });
+  }
+
+  return { data, isError, refetch, loadNextPage };
 }

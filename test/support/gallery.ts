@@ -1,0 +1,27 @@
+import { screen } from '@testing-library/react-native';
+
+import { addTestExhibit } from './factories';
+import { createTestServices, flushUpdates, renderApp } from './renderApp';
+
+const DEFAULT_INPUTS = [
+  { name: 'Blender', reasonCode: 'duplicate', letGoAt: '2025-11-14' },
+  { name: 'Wool sweater', disposalMethod: 'donated', letGoAt: '2026-06-01' },
+  { name: 'Stockpot', reasonCode: 'no_space', letGoAt: '2026-06-10' },
+];
+
+/** Starts the app on a museum with one exhibit for each of `inputs`, numbered from 1. */
+export async function renderGallery(inputs = DEFAULT_INPUTS) {
+  const services = await createTestServices();
+  const exhibits = inputs.map((input) => addTestExhibit(services.database, input));
+  const app = await renderApp(services);
+
+  async function pressControl(role, name) {
+    await app.user.press(screen.getByRole(role, { name }));
+    await flushUpdates();
+  }
+  return { ...app, services, exhibits, pressControl };
+}
+
+export function getCardNumbers() {
+  return screen.queryAllByText(/^No\. \d+$/).map((text) => Number(text.props.children.slice(4)));
+}
