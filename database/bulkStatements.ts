@@ -20,13 +20,17 @@ export function upsertRows<Table extends SQLiteTable>(
 
   const columns = Object.entries<SQLiteColumn>(getTableColumns(table));
   const names = columns.map(([, { name }]) => name).join();
-  const values = columns.map(([property]) => `row.value ->> '${property}'`).join();
+  const values = columns.map((_column, index) => `row_values ->> ${index}`).join();
   const assignments = columns.map(([, { name }]) => `${name} = excluded.${name}`).join();
+  const valueLists = rows.map((row) => columns.map(([property]): unknown => row[property]));
 
-  // Without `WHERE true`, SQLite parses `ON CONFLICT` as a join condition.
+  // Materializing parses each row once, not once for each column. Without `WHERE true`, SQLite
+  // parses `ON CONFLICT` as a join condition.
   database.run(sql`
-    INSERT INTO ${table} (${sql.raw(names)})
-    SELECT ${sql.raw(values)} FROM json_each(${JSON.stringify(rows)}) AS row WHERE true
+    WITH input AS MATERIALIZED (
+      SELECT jsonb(value) AS row_values FROM json_each(${JSON.stringify(valueLists)})
+    )
+    INSERT INTO ${table} (${sql.raw(names)}) SELECT ${sql.raw(values)} FROM input WHERE true
     ON CONFLICT DO UPDATE SET ${sql.raw(assignments)}
   `);
 }

@@ -9,8 +9,8 @@ import {
 } from '@/repositories/mediaDownloadRepository';
 
 import { downloadFiles } from './downloadFiles';
-import { mapConcurrently } from './mapConcurrently';
 import { hasErrorCode, RequestError } from './requestError';
+import { runConcurrently } from './runConcurrently';
 import { readSession } from './session';
 import type { Session, SyncContext } from './syncContext';
 
@@ -40,11 +40,12 @@ async function downloadPages(
   let unavailableCount = 0;
   let page = listMissing({ offset: 0, limit: PAGE_SIZE });
   while (page.length > 0) {
-    const results = await mapConcurrently(page, DOWNLOAD_CONCURRENCY, (files) =>
-      downloadExhibitFiles(session, files),
-    );
-    unavailableCount += results.filter((isDownloaded) => !isDownloaded).length;
-    onPageComplete?.(results.filter((isDownloaded) => isDownloaded).length);
+    let downloadedCount = 0;
+    await runConcurrently(page, DOWNLOAD_CONCURRENCY, async (files) => {
+      if (await downloadExhibitFiles(session, files)) downloadedCount += 1;
+    });
+    unavailableCount += page.length - downloadedCount;
+    onPageComplete?.(downloadedCount);
     page = listMissing({ offset: unavailableCount, limit: PAGE_SIZE });
   }
   return unavailableCount;

@@ -37,21 +37,29 @@ function storePage(database: Database, page: Page): { hasNewMedia: boolean } {
   return storePulledExhibits(database, liveExhibits);
 }
 
+function yieldToEventLoop(): Promise<void> {
+  return new Promise((resolve) => setTimeout(resolve));
+}
+
 /** Stores every page after the cursor, each with its own cursor in one transaction. */
 export async function pullChanges(session: Session): Promise<void> {
   const { database } = session;
   let completedCount = 0;
-  let hasMore = true;
-  while (hasMore) {
-    const page = await fetchPage(session, cursorState.read(database));
+  let nextPage: Promise<Page> | null = fetchPage(session, cursorState.read(database));
+  while (nextPage !== null) {
+    const page: Page = await nextPage;
+    // The next page downloads while this one is stored. Storing blocks the thread, so the request
+    // gets a turn of the event loop to be sent.
+    nextPage = page.hasMore ? fetchPage(session, page.cursor) : null;
+    if (nextPage !== null) await Promise.race([nextPage, yieldToEventLoop()]);
+
     const { hasNewMedia } = database.transaction((transaction) => storePage(transaction, page));
     const recordCount = page.exhibits.length + page.reviews.length + (page.settings ? 1 : 0);
     if (recordCount > 0) session.onMuseumChange();
     if (hasNewMedia) session.onNewMedia();
 
-    hasMore = page.hasMore;
     completedCount += recordCount;
     const totalCount = completedCount + page.remainingCount;
-    if (hasMore) session.onRestoreProgress({ stage: 'records', completedCount, totalCount });
+    if (page.hasMore) session.onRestoreProgress({ stage: 'records', completedCount, totalCount });
   }
 }

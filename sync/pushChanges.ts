@@ -12,9 +12,12 @@ import { findReviews } from '@/repositories/reviewRepository';
 import { getSettings, SETTINGS_ID } from '@/repositories/settingsRepository';
 
 import { type Schemas, sendBatch } from './api';
+import { runConcurrently } from './runConcurrently';
 import type { Session } from './syncContext';
 
 const MAX_BATCH_SIZE = 500;
+// The device reads and sends one batch while the server merges another.
+const PUSH_CONCURRENCY = 3;
 
 function getRecordIds(entries: readonly OutboxEntry[], recordType: RecordType): string[] {
   return entries.filter((entry) => entry.recordType === recordType).map((entry) => entry.recordId);
@@ -50,15 +53,21 @@ function storeResponse(
   reconcilePhotoUploads(database, getRecordIds(completedEntries, 'exhibit'), missingMediaIds);
 }
 
+async function pushBatch(session: Session, entries: OutboxEntry[]): Promise<void> {
+  const response = await sendBatch(session, readBatch(session.database, entries));
+  session.database.transaction((transaction) => storeResponse(transaction, entries, response));
+  session.onOutboxChange();
+}
+
 /** Pushes the entries that the outbox has when it is called. Returns their count. */
 export async function pushChanges(session: Session): Promise<number> {
-  const { database } = session;
-  const pendingEntries = listPendingEntries(database);
-  for (let offset = 0; offset < pendingEntries.length; offset += MAX_BATCH_SIZE) {
-    const entries = pendingEntries.slice(offset, offset + MAX_BATCH_SIZE);
-    const response = await sendBatch(session, readBatch(database, entries));
-    database.transaction((transaction) => storeResponse(transaction, entries, response));
-    session.onOutboxChange();
-  }
-  return pendingEntries.length;
+  const entries = listPendingEntries(session.database);
+  const [firstBatch, ...otherBatches] = Array.from(
+    { length: Math.ceil(entries.length / MAX_BATCH_SIZE) },
+    (_, index) => entries.slice(index * MAX_BATCH_SIZE, (index + 1) * MAX_BATCH_SIZE),
+  );
+  // The first batch has the highest numbers, so no other may overtake it.
+  if (firstBatch) await pushBatch(session, firstBatch);
+  await runConcurrently(otherBatches, PUSH_CONCURRENCY, (batch) => pushBatch(session, batch));
+  return entries.length;
 }

@@ -45,21 +45,23 @@ export async function requestDeletion(connection: Connection, url: string): Prom
   await sendRequest(connection, { method: 'DELETE', url }, ({ status }) => status === 204);
 }
 
+/** An error body arrives as bytes too. Returns null for one that is not JSON. */
+function decodeImageBody(body: ArrayBuffer, _headers: unknown, status?: number): unknown {
+  if (status === 200) return body;
+  try {
+    return JSON.parse(new TextDecoder().decode(body));
+  } catch {
+    return null;
+  }
+}
+
 export async function requestImage(
   connection: Connection,
   config: AxiosRequestConfig,
 ): Promise<Uint8Array> {
   const content = await sendRequest<ArrayBuffer>(
     connection,
-    {
-      ...config,
-      responseType: 'arraybuffer',
-      // An error body is JSON, and arrives as bytes too.
-      transformResponse: (body: ArrayBuffer, headers): unknown =>
-        String(headers['content-type']).startsWith('application/json')
-          ? JSON.parse(new TextDecoder().decode(body))
-          : body,
-    },
+    { ...config, responseType: 'arraybuffer', transformResponse: decodeImageBody },
     ({ headers }) => IMAGE_CONTENT_TYPES.includes(String(headers['content-type'])),
   );
   return new Uint8Array(content);

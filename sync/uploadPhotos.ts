@@ -8,8 +8,8 @@ import {
 import type { FileStore } from '@/services/fileStore';
 
 import { sendPhoto } from './api';
-import { mapConcurrently } from './mapConcurrently';
 import { hasErrorCode, type RequestErrorCode } from './requestError';
+import { runConcurrently } from './runConcurrently';
 import type { Session } from './syncContext';
 
 const UPLOAD_CONCURRENCY = 3;
@@ -51,7 +51,7 @@ async function uploadPhoto(session: Session, upload: PhotoUpload): Promise<void>
 export async function uploadPhotos(session: Session): Promise<void> {
   let uploads = listReadyPhotoUploads(session.database, UPLOAD_CONCURRENCY);
   while (uploads.length > 0) {
-    await mapConcurrently(uploads, UPLOAD_CONCURRENCY, (upload) => uploadPhoto(session, upload));
+    await runConcurrently(uploads, UPLOAD_CONCURRENCY, (upload) => uploadPhoto(session, upload));
     session.onOutboxChange();
     uploads = listReadyPhotoUploads(session.database, UPLOAD_CONCURRENCY);
   }

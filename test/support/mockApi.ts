@@ -3,6 +3,8 @@ import { AxiosError, type InternalAxiosRequestConfig } from 'axios';
 import { httpClient } from '@/lib/httpClient';
 import type { Schemas } from '@/sync/api';
 
+export const MOCK_API_URL = 'https://vitrine.invalid';
+
 interface MockResponse {
   status: number;
   data?: unknown;
