@@ -69,6 +69,12 @@ export const reviews = sqliteTable('reviews', {
   editedAt: text('edited_at', { mode: 'json' }).$type<Review['editedAt']>().notNull(),
 });
 
+/** Reviews without an outcome, by due date. Maintained by triggers, like `yearCounts`. */
+export const openReviewCounts = sqliteTable('open_review_counts', {
+  dueAt: text('due_at').notNull(),
+  reviewCount: integer('review_count').notNull(),
+});
+
 export const settings = sqliteTable('settings', {
   id: text('id').notNull(),
   displayCurrency: text('display_currency').notNull(),

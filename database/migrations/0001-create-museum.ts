@@ -51,7 +51,24 @@ export const CREATE_MUSEUM_STATEMENTS: readonly string[] = [
     updated_at TEXT NOT NULL,
     edited_at TEXT NOT NULL
   ) STRICT`,
-  `CREATE INDEX open_reviews_by_due_date ON reviews (due_at, id) WHERE outcome IS NULL`,
+  // Entries with the same due date are in rowid order, which is the order of the review queue.
+  `CREATE INDEX open_reviews_by_due_date ON reviews (due_at) WHERE outcome IS NULL`,
+
+  `CREATE TABLE open_review_counts (due_at TEXT NOT NULL PRIMARY KEY, review_count INTEGER NOT NULL) STRICT`,
+  `CREATE TRIGGER count_open_review_after_insert AFTER INSERT ON reviews WHEN new.outcome IS NULL BEGIN
+    INSERT INTO open_review_counts VALUES (new.due_at, 1)
+      ON CONFLICT (due_at) DO UPDATE SET review_count = review_count + 1;
+  END`,
+  `CREATE TRIGGER count_open_review_after_update AFTER UPDATE OF due_at, outcome ON reviews
+  WHEN old.due_at <> new.due_at OR old.outcome IS NOT new.outcome BEGIN
+    INSERT INTO open_review_counts SELECT new.due_at, 1 WHERE new.outcome IS NULL
+      ON CONFLICT (due_at) DO UPDATE SET review_count = review_count + 1;
+    UPDATE open_review_counts SET review_count = review_count - 1
+      WHERE due_at = old.due_at AND old.outcome IS NULL;
+  END`,
+  `CREATE TRIGGER count_open_review_after_delete AFTER DELETE ON reviews WHEN old.outcome IS NULL BEGIN
+    UPDATE open_review_counts SET review_count = review_count - 1 WHERE due_at = old.due_at;
+  END`,
 
   `CREATE TABLE settings (
     id TEXT NOT NULL PRIMARY KEY CHECK (id = 'settings'),
