@@ -83,7 +83,10 @@ module.exports = defineConfig([
   globalIgnores(['**/dist', '**/.expo', 'ios', 'android', 'test-results', '**/*.generated.ts']),
   expoConfig,
   {
-    settings: { 'import/resolver': { typescript: { project: 'tsconfig.json' } } },
+    settings: {
+      'import/internal-regex': '^@/',
+      'import/resolver': { typescript: { project: 'tsconfig.json' } },
+    },
     // TypeScript performs these checks.
     rules: {
       'import/default': 'off',
@@ -102,7 +105,6 @@ module.exports = defineConfig([
         'error',
         {
           groups: [['builtin', 'external'], 'internal', ['parent', 'sibling', 'index']],
-          pathGroups: [{ pattern: '@/**', group: 'internal' }],
           'newlines-between': 'always',
         },
       ],
