@@ -35,7 +35,6 @@ function FacetChips<Value extends string>({
           role="checkbox"
           label={getLabel(value)}
           isSelected={value === selectedValue}
-          isStretched
           onPress={() => onChange(value === selectedValue ? undefined : value)}
         />
       ))}

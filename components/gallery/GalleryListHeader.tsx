@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { ReviewBanner } from '@/components/reviews/ReviewBanner';
 import { ChipGroup } from '@/components/ui/ChipGroup';
 import { RemovableChip } from '@/components/ui/RemovableChip';
 import type { Facets, GalleryResult } from '@/domain/gallery/gallery';
@@ -17,8 +18,14 @@ interface GalleryListHeaderProps {
 export function GalleryListHeader({ result, onRemoveFacet }: GalleryListHeaderProps): ReactNode {
   const { t } = useTranslation('gallery');
   const facetLabels = useFacetLabels(result.filter);
+  const isNarrowed = facetLabels.length > 0 || result.filter.searchText !== undefined;
   return (
     <View className="pt-1">
+      {!isNarrowed && (
+        <View className="px-5">
+          <ReviewBanner />
+        </View>
+      )}
       {facetLabels.length > 0 && (
         <View className="-mb-1.5 px-5 pt-1.5">
           <ChipGroup label={t('filters.active')} isLabelVisible={false} role="group">

@@ -20,7 +20,7 @@ export function ResultSummary({
 
   if (exhibitCount === 0) return null;
   return (
-    <View className="min-h-12 flex-row flex-wrap items-center justify-between gap-x-3 px-5">
+    <View className="min-h-12 flex-row flex-wrap content-center items-center justify-between gap-x-3 px-5">
       <Text role="heading" aria-live="polite" variant="heading">
         {t('exhibitCount', { count: exhibitCount })}
       </Text>

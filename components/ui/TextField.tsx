@@ -1,5 +1,11 @@
 import { Input, InputField } from '@gluestack-ui/themed';
-import { type FunctionComponent, type ReactNode, type Ref, useState } from 'react';
+import {
+  type ComponentPropsWithoutRef,
+  type FunctionComponent,
+  type ReactNode,
+  type Ref,
+  useState,
+} from 'react';
 import {
   type BlurEvent,
   type FocusEvent,
@@ -17,7 +23,7 @@ import { Text } from './Text';
 import { useTheme } from './useTheme';
 
 // gluestack forwards the ref to the TextInput, but declares it with the type of the props.
-const TextInputField = InputField as FunctionComponent<TextInputProps>;
+const TextInputField: FunctionComponent<ComponentPropsWithoutRef<typeof InputField>> = InputField;
 
 // On iOS, `value` and `maxLength` interrupt Japanese and Korean composition.
 type UncontrolledInputProps = Omit<TextInputProps, 'value' | 'maxLength' | 'style' | 'className'>;
