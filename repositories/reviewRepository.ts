@@ -1,7 +1,8 @@
 import { isOneOf, upsertRows } from '@/database/bulkStatements';
 import type { Database } from '@/database/database';
 import { reviews } from '@/database/schema';
-import type { Review } from '@/domain/reviews/review';
+import type { EditContext } from '@/domain/edits/editContext';
+import { respondToReview, type Review, type ReviewResponse } from '@/domain/reviews/review';
 
 import { enqueueRecords } from './outboxRepository';
 
@@ -27,4 +28,22 @@ export function saveReviews(database: Database, records: readonly Review[]): voi
       records.map((review) => review.id),
     );
   });
+}
+
+export interface ReviewUpdate {
+  reviewIds: readonly string[];
+  response: ReviewResponse;
+}
+
+/** Ignores the ids of deleted reviews. */
+export function respondToReviews(
+  database: Database,
+  { reviewIds, response }: ReviewUpdate,
+  { nowMs }: EditContext,
+): void {
+  const changedReviews = findReviews(database, reviewIds).flatMap((review) => {
+    const updatedReview = respondToReview(review, response, nowMs);
+    return updatedReview === review ? [] : [updatedReview];
+  });
+  saveReviews(database, changedReviews);
 }

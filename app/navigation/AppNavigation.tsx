@@ -13,6 +13,7 @@ import { RootStack } from './RootStack';
 export function AppNavigation({ children }: PropsWithChildren): ReactNode {
   const theme = useNavigationTheme();
   const [isReady, setIsReady] = useState(false);
+  const [areFormsReopened, setAreFormsReopened] = useState(false);
   return (
     <NavigationContainer theme={theme} linking={LINKING_OPTIONS} onReady={() => setIsReady(true)}>
       <RootStack />
@@ -20,8 +21,9 @@ export function AppNavigation({ children }: PropsWithChildren): ReactNode {
       {isReady && (
         <>
           <AccountEffects />
-          <CaptureEffects />
-          <ReviewEffects />
+          <CaptureEffects onFormsReopened={() => setAreFormsReopened(true)} />
+          {/* A recovered form must not cover the prompt of a tapped notification. */}
+          {areFormsReopened && <ReviewEffects />}
           <WidgetEffects />
           {children}
         </>

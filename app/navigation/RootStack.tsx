@@ -20,8 +20,9 @@ import { TabNavigator } from './TabNavigator';
 const Stack = createNativeStackNavigator<RootStackParamList>();
 
 export function RootStack(): ReactNode {
+  // Without an explicit presentation, a screen pushed over the review prompt is a native modal.
   return (
-    <Stack.Navigator screenOptions={{ headerShown: false }}>
+    <Stack.Navigator screenOptions={{ headerShown: false, presentation: 'card' }}>
       <Stack.Screen name="Tabs" component={TabNavigator} />
       <Stack.Screen name="ExhibitDetail" component={ExhibitDetailScreen} />
       <Stack.Screen name="ExhibitList" component={ExhibitListScreen} />

@@ -4,13 +4,14 @@ import type { NotificationPermission, Notifier, ScheduledNotification } from '@/
 
 import { createBufferedEmitter } from './bufferedEmitter';
 
-/** Delivers its notifications when `clock` reaches them. */
+/** Records its calls and delivers its notifications when `clock` reaches them. */
 export class FakeNotifier implements Notifier {
   currentPermission: NotificationPermission = 'granted';
   /** What the user chooses in the system's prompt. */
   promptResult: NotificationPermission = 'granted';
   channelName: string | null = null;
   scheduled: ScheduledNotification[] = [];
+  calls: { method: 'schedule' | 'cancel'; reviewId: string }[] = [];
   readonly delivered: ScheduledNotification[] = [];
   readonly deliveries = createEmitter<ScheduledNotification>();
   private readonly taps = createBufferedEmitter<string>();
@@ -25,10 +26,12 @@ export class FakeNotifier implements Notifier {
     if (atMs <= this.clock.getNowMs()) {
       throw new Error(`Invalid atMs ${atMs}: expected a future instant`);
     }
+    this.calls.push({ method: 'schedule', reviewId });
     this.scheduled.push({ reviewId, atMs, title });
   };
 
   cancel = async (reviewId: string): Promise<void> => {
+    this.calls.push({ method: 'cancel', reviewId });
     this.scheduled = this.scheduled.filter((notification) => notification.reviewId !== reviewId);
   };
 

@@ -3,9 +3,11 @@ import { addDays, type CalendarDate } from '@/domain/dates/calendarDate';
 import type { EditContext } from '@/domain/edits/editContext';
 import type { ExhibitInput } from '@/domain/exhibits/exhibitInput';
 import { type Language, LANGUAGES } from '@/domain/locale/locale';
+import { REVIEW_DELAY_DAYS, type ReviewResponse } from '@/domain/reviews/review';
 import { addExhibits } from '@/repositories/exhibitWriteRepository';
 import { storePhoto } from '@/repositories/mediaFileRepository';
 import { requestPedestals } from '@/repositories/pedestalRepository';
+import { respondToReviews } from '@/repositories/reviewRepository';
 import { getSettings } from '@/repositories/settingsRepository';
 import type { Services } from '@/services/services';
 
@@ -16,6 +18,25 @@ interface SampleLocale {
   language: Language;
   currencyCode: string;
   today: CalendarDate;
+}
+
+/** By English name; null leaves the review open. Every other past review has no regrets. */
+const SAMPLE_RESPONSES: Partial<Record<string, ReviewResponse | null>> = {
+  'Reading chair': 'some_regret',
+  'Denim jacket': 'some_regret',
+  'Teddy bear': 'some_regret',
+  'Wall clock': 'skip',
+  'Glass vase': null,
+  Blender: null,
+};
+
+function getSampleResponse({
+  names: [englishName],
+  daysAgo: [letGoDaysAgo],
+}: SampleItem): ReviewResponse | null {
+  if (letGoDaysAgo < REVIEW_DELAY_DAYS) return null;
+  const response = SAMPLE_RESPONSES[englishName];
+  return response === undefined ? 'no_regret' : response;
 }
 
 function toSampleInput(
@@ -61,5 +82,8 @@ export async function loadSampleMuseum(
 
     addExhibits(database, [{ id, input }], { ...context, today: input.letGoAt });
     if (item.isOnPedestal) requestPedestals(database, { exhibitIds: [id] });
+
+    const response = getSampleResponse(item);
+    if (response) respondToReviews(database, { reviewIds: [id], response }, context);
   }
 }

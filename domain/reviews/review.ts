@@ -9,7 +9,9 @@ export type ReviewAnswer = (typeof REVIEW_ANSWERS)[number];
 
 export const REVIEW_OUTCOMES = ['answered', 'skipped'] as const;
 
-const REVIEW_DELAY_DAYS = 30;
+export type ReviewResponse = ReviewAnswer | 'skip';
+
+export const REVIEW_DELAY_DAYS = 30;
 
 /** States that depend on time are derived from the clock and never stored. */
 export interface Review {
@@ -58,5 +60,22 @@ export function rescheduleReview(
     dueAt: getDueDate(letGoAt, today),
     updatedAt: toTimestamp(nowMs),
     editedAt: { ...review.editedAt, schedule: getNextEditedAt(review.editedAt.schedule, nowMs) },
+  };
+}
+
+/** Returns `review` itself when nothing changes. As on the server, a skip never replaces an answer. */
+export function respondToReview(review: Review, response: ReviewResponse, nowMs: number): Review {
+  const isSkip = response === 'skip';
+  const isUnchanged = isSkip ? review.outcome !== null : review.answer === response;
+  if (isUnchanged) return review;
+
+  const now = toTimestamp(nowMs);
+  return {
+    ...review,
+    outcome: isSkip ? 'skipped' : 'answered',
+    answer: isSkip ? null : response,
+    answeredAt: isSkip ? null : now,
+    updatedAt: now,
+    editedAt: { ...review.editedAt, outcome: getNextEditedAt(review.editedAt.outcome, nowMs) },
   };
 }
