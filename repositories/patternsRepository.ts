@@ -1,0 +1,121 @@
+import { and, count, desc, eq, isNotNull, sql } from 'drizzle-orm';
+
+import type { Database } from '@/database/database';
+import { exhibits, reviews } from '@/database/schema';
+import type { DisposalMethod } from '@/domain/exhibits/exhibit';
+import { computeMedian, sumExhibitCounts } from '@/domain/patterns/aggregates';
+import {
+  type CategoryLifespan,
+  type DisposalCount,
+  MAX_BARELY_USED_DAYS,
+  MIN_PATTERN_EXHIBIT_COUNT,
+  type Patterns,
+  type YearPreview,
+} from '@/domain/patterns/patterns';
+import type { Proportion } from '@/domain/patterns/proportion';
+
+import { listYearCounts, type YearCount } from './exhibitRepository';
+import { getSettings } from './settingsRepository';
+import { countExhibitsByReason, getTotalPaid, isLetGoInYear } from './statisticsRepository';
+import { listRankedExhibits } from './yearInReviewRepository';
+
+// Each is NULL when one of its dates is missing, and aggregates skip NULL.
+const usedDays = sql`julianday(${exhibits.lastUsedAt}) - julianday(${exhibits.boughtAt})`;
+const ownedDays = sql`julianday(${exhibits.letGoAt}) - julianday(${exhibits.boughtAt})`;
+
+function getUsage(
+  database: Database,
+  year?: number,
+): Pick<Patterns, 'barelyUsed' | 'timeTogether'> {
+  const [usage = { exhibitCount: 0, barelyUsedCount: 0, meanDays: null }] = database
+    .select({
+      exhibitCount: count(),
+      barelyUsedCount: sql<number>`count(*) FILTER (WHERE ifnull(${usedDays}, 0) <= ${MAX_BARELY_USED_DAYS})`,
+      meanDays: sql<number | null>`avg(${ownedDays})`,
+    })
+    .from(exhibits)
+    .where(and(isLetGoInYear(year), isNotNull(exhibits.boughtAt)))
+    .all();
+  return {
+    barelyUsed: { matchCount: usage.barelyUsedCount, totalCount: usage.exhibitCount },
+    timeTogether: { meanDays: usage.meanDays, exhibitCount: usage.exhibitCount },
+  };
+}
+
+/** Longest first. */
+function listLifespans(database: Database, year?: number): CategoryLifespan[] {
+  return database
+    .select({
+      category: exhibits.category,
+      // The default build of SQLite has no median function.
+      dayCounts: sql`json_group_array(CAST(${usedDays} AS INTEGER))`.mapWith(
+        (json: string) => JSON.parse(json) as number[],
+      ),
+    })
+    .from(exhibits)
+    .where(and(isLetGoInYear(year), isNotNull(exhibits.boughtAt), isNotNull(exhibits.lastUsedAt)))
+    .groupBy(exhibits.category)
+    .all()
+    .map(({ category, dayCounts }) => ({
+      category,
+      medianUsedDays: computeMedian(dayCounts),
+      exhibitCount: dayCounts.length,
+    }))
+    .sort((left, right) => right.medianUsedDays - left.medianUsedDays);
+}
+
+/** Most common first. */
+function countExhibitsByDisposalMethod(database: Database, year?: number): DisposalCount[] {
+  return database
+    .select({
+      disposalMethod: sql<DisposalMethod>`${exhibits.disposalMethod}`,
+      exhibitCount: count(),
+    })
+    .from(exhibits)
+    .where(and(isLetGoInYear(year), isNotNull(exhibits.disposalMethod)))
+    .groupBy(exhibits.disposalMethod)
+    .orderBy(desc(count()), exhibits.disposalMethod)
+    .all();
+}
+
+function countGoodCalls(database: Database, year?: number): Proportion {
+  const [goodCalls = { matchCount: 0, totalCount: 0 }] = database
+    .select({
+      matchCount: sql<number>`count(*) FILTER (WHERE ${eq(reviews.answer, 'no_regret')})`,
+      totalCount: count(reviews.answer),
+    })
+    .from(exhibits)
+    .innerJoin(reviews, eq(reviews.id, exhibits.id))
+    .where(isLetGoInYear(year))
+    .all();
+  return goodCalls;
+}
+
+function findYearPreview(database: Database, yearCount: YearCount | undefined): YearPreview | null {
+  if (!yearCount) return null;
+  const [exhibit] = listRankedExhibits(database, yearCount.year, 1);
+  return exhibit ? { ...yearCount, exhibit } : null;
+}
+
+/** Covers all time when `requestedYear` is undefined or no longer selectable. */
+export function getPatterns(database: Database, requestedYear?: number): Patterns {
+  const yearCounts = listYearCounts(database);
+  const museumExhibitCount = sumExhibitCounts(yearCounts);
+  const isYearSelectable = yearCounts.length > 1 && museumExhibitCount >= MIN_PATTERN_EXHIBIT_COUNT;
+  const selectableYearCounts = isYearSelectable ? yearCounts : [];
+  const yearCount = selectableYearCounts.find((candidate) => candidate.year === requestedYear);
+  const year = yearCount?.year;
+
+  return {
+    year,
+    selectableYears: selectableYearCounts.map((candidate) => candidate.year),
+    exhibitCount: yearCount?.exhibitCount ?? museumExhibitCount,
+    reasonCounts: countExhibitsByReason(database, year),
+    ...getUsage(database, year),
+    totalPaid: getTotalPaid(database, getSettings(database).displayCurrency, year),
+    lifespans: listLifespans(database, year),
+    disposalCounts: countExhibitsByDisposalMethod(database, year),
+    goodCalls: countGoodCalls(database, year),
+    yearPreview: findYearPreview(database, yearCount ?? yearCounts[0]),
+  };
+}
