@@ -40,33 +40,46 @@ export function saveCaptureEntries(
   });
 }
 
+/** Returns false when the exhibits are already deleted, as after the first tap of a double tap. */
+function revertSave(
+  database: Database,
+  { exhibits, previousSession }: CaptureSave,
+  entries: readonly CaptureEntry[],
+  context: EditContext,
+): boolean {
+  const exhibitIds = exhibits.map((exhibit) => exhibit.id);
+  if (findExhibits(database, exhibitIds).length === 0) return false;
+
+  const session = restoreEntries(
+    readCaptureSession(database),
+    entries,
+    previousSession.completedCount,
+  );
+  database.transaction((transaction) => {
+    deleteExhibits(transaction, exhibitIds, context);
+    writeCaptureSession(transaction, session);
+  });
+  return true;
+}
+
 /** The restored photos get new ids, because the server deletes those of a deleted exhibit. */
 export async function undoCaptureSave(
   database: Database,
   { crypto, fileStore }: PhotoServices,
-  { exhibits, previousSession }: CaptureSave,
+  save: CaptureSave,
   context: EditContext,
 ): Promise<void> {
-  const exhibitIds = exhibits.map((exhibit) => exhibit.id);
-  const isAlreadyUndone = findExhibits(database, exhibitIds).length === 0;
-  if (isAlreadyUndone) return;
-
   const entries: CaptureEntry[] = [];
+  let isReverted = false;
   try {
-    for (const entry of listEntries(previousSession).slice(0, exhibits.length)) {
-      const photoId = crypto.createUuid();
-      entries.push(entry.photoId === null ? entry : { ...entry, photoId });
-      if (entry.photoId !== null) await copyPhoto(fileStore, entry.photoId, photoId);
+    for (const entry of listEntries(save.previousSession).slice(0, save.exhibits.length)) {
+      const photoId = entry.photoId && crypto.createUuid();
+      entries.push({ ...entry, photoId });
+      if (entry.photoId && photoId) await copyPhoto(fileStore, entry.photoId, photoId);
     }
-    database.transaction((transaction) => {
-      const { completedCount } = previousSession;
-      const session = readCaptureSession(transaction);
-      deleteExhibits(transaction, exhibitIds, context);
-      writeCaptureSession(transaction, restoreEntries(session, entries, completedCount));
-    });
-  } catch (error) {
+    isReverted = revertSave(database, save, entries, context);
+  } finally {
     const copiedPhotoIds = entries.flatMap((entry) => entry.photoId ?? []);
-    deleteDraftPhotos(database, fileStore, copiedPhotoIds);
-    throw error;
+    if (!isReverted) deleteDraftPhotos(database, fileStore, copiedPhotoIds);
   }
 }

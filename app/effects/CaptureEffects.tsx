@@ -1,8 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent } from 'react';
-import { useTranslation } from 'react-i18next';
 
-import { useToast } from '@/components/ui/useToast';
+import { useSaveErrorToast } from '@/components/exhibit/useSaveErrorToast';
 import { toAttachment } from '@/domain/capture/captureEntry';
 import { useCaptureQueue } from '@/hooks/capture/useCaptureQueue';
 import { useFormRecovery } from '@/hooks/capture/useFormRecovery';
@@ -10,38 +9,47 @@ import { useServices } from '@/hooks/useServices';
 import { reportError } from '@/lib/reportError';
 import type { IncomingFile } from '@/services/documentPicker';
 
+interface CaptureEffectsProps {
+  /** Called once at launch. A screen opened after it stays above the reopened forms. */
+  onFormsReopened?: () => void;
+}
+
 /** Opens Capture for a share from another app, and reopens the forms of a killed app. */
-export function CaptureEffects(): null {
-  const { t } = useTranslation();
+export function CaptureEffects({ onFormsReopened }: CaptureEffectsProps): null {
   const navigation = useNavigation();
   const { incomingShares } = useServices();
-  const { showToast } = useToast();
+  const showSaveError = useSaveErrorToast();
   const { addAttachments } = useCaptureQueue();
   const recoverForms = useFormRecovery();
 
   const openCapture = (): void => navigation.navigate('Capture', undefined, { pop: true });
 
-  const reopenForms = useEffectEvent(async () => {
-    const { editedExhibitId, hasCapture } = await recoverForms();
-    if (editedExhibitId) navigation.navigate('EditExhibit', { exhibitId: editedExhibitId });
-    if (hasCapture && !isCaptureInStack()) openCapture();
-  });
-
   function isCaptureInStack(): boolean {
     return navigation.getState()?.routes.some((route) => route.name === 'Capture') ?? false;
   }
+
+  async function reopenForms(): Promise<void> {
+    const { editedExhibitId, hasCapture } = await recoverForms();
+    if (editedExhibitId) navigation.navigate('EditExhibit', { exhibitId: editedExhibitId });
+    // Returning to a Capture that a link or a share opened would remove the edit above it.
+    if (hasCapture && !isCaptureInStack()) openCapture();
+  }
+
+  const startRecovery = useEffectEvent(() => {
+    void reopenForms().catch(reportError).finally(onFormsReopened);
+  });
 
   const receiveShare = useEffectEvent((files: IncomingFile[]) => {
     try {
       addAttachments(files.map(toAttachment), 'share');
       openCapture();
     } catch {
-      showToast({ message: t('errors.saveFailed') });
+      showSaveError();
     }
   });
 
   useEffect(() => {
-    reopenForms().catch(reportError);
+    startRecovery();
     return incomingShares.subscribe((files) => receiveShare(files));
   }, [incomingShares]);
 

@@ -1,12 +1,11 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { DeletedExhibitState } from '@/components/capture/DeletedExhibitState';
 import { EditExhibitForm } from '@/components/capture/EditExhibitForm';
-import { QueryView } from '@/components/ui/QueryView';
+import { UnavailableExhibit } from '@/components/exhibit/UnavailableExhibit';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
-import { useExhibit } from '@/hooks/useExhibits';
+import { useEditedExhibit } from '@/hooks/capture/useEditSession';
 import type { RootScreenProps } from '@/lib/routes';
 
 export function EditExhibitScreen({
@@ -14,26 +13,19 @@ export function EditExhibitScreen({
   route,
 }: RootScreenProps<'EditExhibit'>): ReactNode {
   const { t } = useTranslation();
-  const { exhibitId, section } = route.params;
-  const exhibitQuery = useExhibit(exhibitId);
+  const exhibitQuery = useEditedExhibit(route.params.exhibitId);
+  const exhibit = exhibitQuery.data;
 
+  if (!exhibit) return <UnavailableExhibit query={exhibitQuery} />;
   return (
     <Screen>
       <ScreenHeader title={t('actions.edit')} onClose={navigation.goBack} />
-      <QueryView query={exhibitQuery}>
-        {(exhibit) =>
-          exhibit ? (
-            <EditExhibitForm
-              key={exhibit.id}
-              exhibit={exhibit}
-              section={section}
-              onSaved={navigation.goBack}
-            />
-          ) : (
-            <DeletedExhibitState onLeave={navigation.popToTop} />
-          )
-        }
-      </QueryView>
+      <EditExhibitForm
+        key={exhibit.id}
+        exhibit={exhibit}
+        section={route.params.section}
+        onSaved={navigation.goBack}
+      />
     </Screen>
   );
 }

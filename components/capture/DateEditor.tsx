@@ -37,6 +37,7 @@ export function DateEditor({ field, lifecycle, onSelect }: DateEditorProps): Rea
           <Chip
             key={shortcut.name}
             role="button"
+            isStretched
             label={t(`dates.${shortcut.name}`)}
             onPress={() => onSelect(shortcut.date)}
           />

@@ -53,8 +53,9 @@ export function EditExhibitForm({ exhibit, section, onSaved }: EditExhibitFormPr
           onAttach: ([attachment]) => attachment && photoMutation.mutate(attachment.uri),
           onRemove: () => updateSession({ photoId: null }),
         }}
+        savedLetGoAt={exhibit.letGoAt}
         hasTitleField
-        isPriceInitiallyExpanded={section === 'priceAndDates'}
+        initialSection={section === 'photo' ? undefined : section}
         hasSaveFailed={saveMutation.isError || hasWriteFailed}
         onDraftChange={(draft) => updateSession({ draft })}
         onSubmit={(submission) => saveMutation.mutate(submission, { onSuccess: finishSave })}

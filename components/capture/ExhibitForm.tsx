@@ -1,7 +1,8 @@
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useEffect, useState } from 'react';
 
 import { KeyboardAvoidingBody } from '@/components/ui/KeyboardAvoidingBody';
 import { QueryView } from '@/components/ui/QueryView';
+import { useToast } from '@/components/ui/useToast';
 import type { FormSection } from '@/domain/capture/formSections';
 import { useSettings } from '@/hooks/useSettings';
 
@@ -10,20 +11,24 @@ import { ExhibitFormBody, type ExhibitFormBodyProps } from './ExhibitFormBody';
 interface ExhibitFormProps extends Omit<ExhibitFormBodyProps, 'displayCurrency' | 'sectionState'> {
   /** A new value loads `initialDraft` into new inputs, which ends any composition in the old ones. */
   revision?: number;
-  isPriceInitiallyExpanded?: boolean;
+  initialSection?: FormSection;
 }
 
 /** The form of Capture and Edit. The keyboard's space and the open sections outlast a `revision`. */
 export function ExhibitForm({
   revision,
-  isPriceInitiallyExpanded = false,
+  initialSection,
   ...bodyProps
 }: ExhibitFormProps): ReactNode {
   const settingsQuery = useSettings();
   const [expandedSections, setExpandedSections] = useState({
-    priceAndDates: isPriceInitiallyExpanded,
-    moreDetails: false,
+    priceAndDates: initialSection === 'priceAndDates',
+    moreDetails: initialSection === 'moreDetails',
   });
+
+  // The Undo of an earlier save would seem to belong to this form.
+  const { hideToast } = useToast();
+  useEffect(() => hideToast(), [hideToast]);
 
   function setSectionExpanded(section: FormSection, isExpanded: boolean): void {
     setExpandedSections((previous) => ({ ...previous, [section]: isExpanded }));
@@ -36,7 +41,7 @@ export function ExhibitForm({
           <ExhibitFormBody
             key={revision}
             displayCurrency={displayCurrency}
-            sectionState={{ expandedSections, setSectionExpanded }}
+            sectionState={{ initialSection, expandedSections, setSectionExpanded }}
             {...bodyProps}
           />
         )}

@@ -6,6 +6,7 @@ import { BottomBar } from '@/components/ui/BottomBar';
 import { Notice } from '@/components/ui/Notice';
 import type { DraftField } from '@/domain/capture/draft';
 import { findFieldSection } from '@/domain/capture/formSections';
+import type { CalendarDate } from '@/domain/dates/calendarDate';
 import { resolveCategory } from '@/domain/exhibits/exhibitInput';
 import { type DraftFormOptions, useDraftForm } from '@/hooks/capture/useDraftForm';
 import { useLocale } from '@/hooks/useLocale';
@@ -30,6 +31,8 @@ export interface ExhibitFormBodyProps
   displayCurrency: string;
   sectionState: SectionState;
   hasSaveFailed: boolean;
+  /** Stays valid when it is still tomorrow here, as after travelling west. */
+  savedLetGoAt?: CalendarDate;
   hasTitleField?: boolean;
   isNameAutoFocused?: boolean;
   isLocked?: boolean;
@@ -42,6 +45,7 @@ export function ExhibitFormBody({
   displayCurrency,
   sectionState,
   hasSaveFailed,
+  savedLetGoAt,
   hasTitleField,
   isNameAutoFocused,
   isLocked,
@@ -51,7 +55,8 @@ export function ExhibitFormBody({
   const { t } = useTranslation();
   const { haptics } = useServices();
   const { localeTag } = useLocale();
-  const today = useToday();
+  const localToday = useToday();
+  const today = savedLetGoAt && savedLetGoAt > localToday ? savedLetGoAt : localToday;
   const scrollViewRef = useRef<ScrollView>(null);
   const contentRef = useRef<View>(null);
   const [fieldToReveal, setFieldToReveal] = useState<DraftField | null>(null);

@@ -7,6 +7,8 @@ import type { DraftForm } from '@/hooks/capture/useDraftForm';
 import { useRequiredContext } from '@/hooks/useRequiredContext';
 
 export interface SectionState {
+  /** Starts expanded and in view. */
+  initialSection?: FormSection;
   expandedSections: Record<FormSection, boolean>;
   setSectionExpanded: (section: FormSection, isExpanded: boolean) => void;
 }

@@ -1,6 +1,6 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { CategoryChip } from '@/components/exhibit/CategoryChip';
 import { CategorySheet } from '@/components/exhibit/CategorySheet';
@@ -9,10 +9,15 @@ import { resolveCategory } from '@/domain/exhibits/exhibitInput';
 import { DraftTextField } from './DraftTextField';
 import { useExhibitForm } from './ExhibitFormContext';
 
+// A narrower window clips the question beside the photo tile.
+const MIN_QUESTION_WINDOW_WIDTH = 350;
+
 export function NameField({ autoFocus }: { autoFocus?: boolean }): ReactNode {
   const { t } = useTranslation(['capture', 'common']);
   const { resolvedDraft, getError, setField } = useExhibitForm();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = width / fontScale < MIN_QUESTION_WINDOW_WIDTH;
 
   const { name, editedCategory } = resolvedDraft;
   const category = resolveCategory(resolvedDraft);
@@ -23,7 +28,7 @@ export function NameField({ autoFocus }: { autoFocus?: boolean }): ReactNode {
       <DraftTextField
         field="name"
         label={t('common:fields.name')}
-        placeholder={t('namePlaceholder')}
+        placeholder={isNarrow ? t('common:fields.name') : t('namePlaceholder')}
         autoFocus={autoFocus}
         autoComplete="off"
       />

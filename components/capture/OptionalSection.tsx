@@ -1,7 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
-import type { PropsWithChildren, ReactNode } from 'react';
+import { type PropsWithChildren, type ReactNode, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, View } from 'react-native';
 
@@ -20,17 +20,25 @@ interface OptionalSectionProps extends PropsWithChildren {
 
 export function OptionalSection({ section, icon, children }: OptionalSectionProps): ReactNode {
   const { t } = useTranslation('capture');
-  const { expandedSections, setSectionExpanded } = useExhibitForm();
+  const { initialSection, expandedSections, setSectionExpanded, revealView } = useExhibitForm();
+  const viewRef = useRef<View>(null);
+  const isRevealPendingRef = useRef(section === initialSection);
   const isExpanded = expandedSections[section];
 
   function toggleSection(): void {
     // The keyboard would cover the rows that appear.
     if (!isExpanded) Keyboard.dismiss();
+    isRevealPendingRef.current = !isExpanded;
     setSectionExpanded(section, !isExpanded);
   }
 
+  function revealAfterExpanding(): void {
+    if (isRevealPendingRef.current && viewRef.current) revealView(viewRef.current);
+    isRevealPendingRef.current = false;
+  }
+
   return (
-    <View>
+    <View ref={viewRef} onLayout={revealAfterExpanding}>
       <PressableScale
         aria-expanded={isExpanded}
         className="min-h-11 flex-row items-center gap-2.5"

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
 
 import { useToast } from '@/components/ui/useToast';
 import type { CaptureSave } from '@/domain/capture/captureSession';
@@ -62,12 +63,16 @@ export function useSaveFlow(revision: number): SaveFlow {
     if (isFinal) showGalleryYear(getYear(firstExhibit.letGoAt));
   }
 
-  return {
+  function saveDraft(submission: DraftSubmission): void {
+    if (submission.scope === 'queue') Keyboard.dismiss();
     // With `mutate`, the second tap of a double tap would cancel the callbacks of the first.
-    saveDraft: (submission) =>
-      void saveMutation
-        .mutateAsync({ ...submission, revision })
-        .then(finishSave, () => haptics.playFeedback('warning')),
+    saveMutation
+      .mutateAsync({ ...submission, revision })
+      .then(finishSave, () => haptics.playFeedback('warning'));
+  }
+
+  return {
+    saveDraft,
     undoLastSave: lastSave ? () => undoSave(lastSave) : undefined,
     isSavingQueue: saveMutation.isPending && saveMutation.variables.scope === 'queue',
     hasSaveFailed: saveMutation.isError,

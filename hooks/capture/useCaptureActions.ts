@@ -27,7 +27,7 @@ interface CaptureActions {
 export function useCaptureActions(revision: number): CaptureActions {
   const { readSession, updateSession } = useCaptureStore();
   const { addAttachments } = useCaptureQueue();
-  const { hasWriteFailed, runWrite } = useDraftWriter();
+  const { runWrite, hasWriteFailed, getHasWriteFailed } = useDraftWriter();
 
   function applyTransition(transition: SessionTransition): void {
     runWrite(() => updateSession(transition));
@@ -40,7 +40,7 @@ export function useCaptureActions(revision: number): CaptureActions {
 
   return {
     hasWriteFailed,
-    hasUnsavedWork: () => hasWriteFailed || countUnsavedEntries(readSession()) > 0,
+    hasUnsavedWork: () => getHasWriteFailed() || countUnsavedEntries(readSession()) > 0,
     storeDraft: (draft) => applyToOwnEntry((session) => updateCurrentEntry(session, { draft })),
     addAttachments: (attachments) => runWrite(() => addAttachments(attachments, 'picker')),
     removePhoto: () =>

@@ -1,4 +1,5 @@
 import { useQuery, useQueryClient } from '@tanstack/react-query';
+import { useEffect, useEffectEvent } from 'react';
 
 import type { CaptureSession } from '@/domain/capture/captureSession';
 import {
@@ -14,13 +15,14 @@ import { useServices } from '../useServices';
 const SESSION_QUERY_KEY = ['captureSession'];
 
 export function useCaptureSession(): CaptureSession {
-  const { readSession } = useCaptureStore();
-  return useQuery({
-    queryKey: SESSION_QUERY_KEY,
-    queryFn: readSession,
-    initialData: readSession,
-    refetchOnMount: 'always',
-  }).data;
+  const { readSession, refreshSession } = useCaptureStore();
+
+  // A refetch would resolve later, and could overwrite a newer session in the cache.
+  const refreshOnMount = useEffectEvent(refreshSession);
+  useEffect(() => refreshOnMount(), []);
+
+  return useQuery({ queryKey: SESSION_QUERY_KEY, queryFn: readSession, initialData: readSession })
+    .data;
 }
 
 interface CaptureStore {

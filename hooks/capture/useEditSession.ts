@@ -1,5 +1,5 @@
-import { useMutation, type UseMutationResult } from '@tanstack/react-query';
-import { useState } from 'react';
+import { useMutation, type UseMutationResult, type UseQueryResult } from '@tanstack/react-query';
+import { useEffect, useEffectEvent, useState } from 'react';
 
 import {
   createEditSession,
@@ -14,6 +14,7 @@ import {
   saveEditSession,
 } from '@/repositories/editSessionRepository';
 
+import { useExhibit } from '../useExhibits';
 import { useLocale } from '../useLocale';
 import { useMuseum } from '../useMuseum';
 import { useMuseumMutation } from '../useMuseumMutation';
@@ -26,6 +27,17 @@ export function useDiscardEditSession(): () => void {
   const { fileStore } = useServices();
   const { runWrite } = useDraftWriter();
   return () => runWrite(() => replaceEditSession(database, fileStore, null));
+}
+
+/** Reads the exhibit, and discards the stored edit once the exhibit is deleted. */
+export function useEditedExhibit(exhibitId: string): UseQueryResult<Exhibit | null> {
+  const exhibitQuery = useExhibit(exhibitId);
+  const discardSession = useEffectEvent(useDiscardEditSession());
+  const isDeleted = exhibitQuery.data === null;
+  useEffect(() => {
+    if (isDeleted) discardSession();
+  }, [isDeleted]);
+  return exhibitQuery;
 }
 
 interface EditSessionControls {
@@ -44,7 +56,7 @@ export function useEditSession(exhibit: Exhibit): EditSessionControls {
   const { database } = useMuseum();
   const services = useServices();
   const { localeTag } = useLocale();
-  const { hasWriteFailed, runWrite } = useDraftWriter();
+  const { runWrite, hasWriteFailed, getHasWriteFailed } = useDraftWriter();
 
   function readOwnSession(): EditSession | null {
     const storedSession = readEditSession(database);
@@ -71,7 +83,7 @@ export function useEditSession(exhibit: Exhibit): EditSessionControls {
 
   function hasUnsavedWork(): boolean {
     const storedSession = readOwnSession();
-    return storedSession !== null && (hasWriteFailed || hasUnsavedChanges(storedSession));
+    return getHasWriteFailed() || (storedSession !== null && hasUnsavedChanges(storedSession));
   }
 
   return { session, hasWriteFailed, hasUnsavedWork, updateSession, photoMutation, saveMutation };

@@ -1,0 +1,44 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+
+import { exhibits } from '@/database/schema';
+
+import { addPickedPhoto } from './photos';
+import { flushUpdates } from './renderApp';
+
+export async function pressControl(name: string | RegExp, role = 'button') {
+  await act(async () => fireEvent.press(screen.getByRole(role, { name })));
+  await flushUpdates();
+}
+
+export async function enterText(label: string, text: string) {
+  await act(async () => fireEvent.changeText(screen.getByLabelText(label), text));
+}
+
+export async function fillForm(name: string, reason = 'Never used') {
+  await enterText('Name', name);
+  await pressControl(reason, 'radio');
+}
+
+export async function choosePhotoSource(source: string | RegExp) {
+  await pressControl(/^(Add a|Replace the) photo$/);
+  await pressControl(source);
+  await flushUpdates();
+}
+
+export async function takePhoto(services) {
+  services.photoPicker.cameraResult = { status: 'taken', uri: addPickedPhoto(services.fileStore) };
+  await choosePhotoSource('Take a photo');
+}
+
+export function buildSharedPhoto(services) {
+  return { uri: addPickedPhoto(services.fileStore), name: null, mimeType: 'image/jpeg' };
+}
+
+export async function shareFiles(services, files) {
+  await act(async () => services.incomingShares.emit(files));
+  await flushUpdates();
+}
+
+export function listSavedExhibits(services) {
+  return services.database.select().from(exhibits).orderBy(exhibits.number).all();
+}
