@@ -1,3 +1,21 @@
-export function AccountEffects(): null {
-  return null;
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { MessageSheet } from '@/components/account/MessageSheet';
+import { useDismissDeletionNotice } from '@/hooks/sync/useAccountActions';
+import { useSyncStatus } from '@/hooks/sync/useSyncStatus';
+
+/** Says why the museum is empty after its account was deleted on another device. */
+export function AccountEffects(): ReactNode {
+  const { t } = useTranslation('account');
+  const { hasDeletionNotice } = useSyncStatus();
+  const dismissal = useDismissDeletionNotice();
+  return (
+    <MessageSheet
+      isOpen={hasDeletionNotice}
+      title={t('deletionNotice.title')}
+      message={t('deletionNotice.message')}
+      onClose={() => dismissal.mutate()}
+    />
+  );
 }

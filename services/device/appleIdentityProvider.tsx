@@ -9,8 +9,8 @@ import type { ReactNode } from 'react';
 import type { IdentityProvider, SignInButtonProps } from '../identityProvider';
 import { hasErrorCode } from './hasErrorCode';
 
-const BUTTON_HEIGHT = 52;
-const BUTTON_CORNER_RADIUS = 16;
+const BUTTON_HEIGHT = 44;
+const BUTTON_CORNER_RADIUS = 12;
 
 function AppleSignInButton({ label, colorScheme, onPress }: SignInButtonProps): ReactNode {
   const { BLACK, WHITE } = AppleAuthenticationButtonStyle;

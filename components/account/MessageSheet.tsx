@@ -1,0 +1,26 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Button } from '@/components/ui/Button';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { Sheet } from '@/components/ui/Sheet';
+
+interface MessageSheetProps {
+  isOpen: boolean;
+  title: string;
+  message: string;
+  onClose: () => void;
+}
+
+export function MessageSheet({ isOpen, title, message, onClose }: MessageSheetProps): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Sheet label={title} hasCloseButton={false} isOpen={isOpen} onClose={onClose}>
+      <View className="gap-2">
+        <EmptyState title={title} hint={message} />
+        <Button label={t('actions.done')} onPress={onClose} />
+      </View>
+    </Sheet>
+  );
+}

@@ -1,0 +1,251 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+
+import { listYearCounts } from '@/repositories/exhibitRepository';
+import { storePhoto } from '@/repositories/mediaFileRepository';
+import { accountState } from '@/repositories/syncStateRepository';
+
+import { addTestExhibit } from '../support/factories';
+import { buildPullResponse, mockApi } from '../support/mockApi';
+import { addPickedPhoto } from '../support/photos';
+import { createTestServices, flushUpdates, renderApp } from '../support/renderApp';
+
+const GOOGLE_ACCOUNT = { ownerId: 'owner', linkedProviders: ['google'], hasRecoveryCode: false };
+const GOOGLE_PULL = { status: 200, data: buildPullResponse(GOOGLE_ACCOUNT) };
+const RECOVERY_CODE = 'ABCD-EFGH-JKMN-PQRS-TVWX-YZ23';
+
+let services;
+let exhibit;
+let signInWithGoogle;
+
+beforeEach(async () => {
+  signInWithGoogle = jest.fn(async () => ({ identityToken: 'identity-token' }));
+  services = {
+    ...(await createTestServices()),
+    identityProviders: [{ name: 'google', signIn: signInWithGoogle }],
+  };
+  exhibit = addTestExhibit(services.database);
+});
+
+function buildErrorResponse(status, code) {
+  return { status, data: { code, message: code } };
+}
+
+function buildLinkResponse(overrides = {}) {
+  const data = { ...GOOGLE_ACCOUNT, token: 'token', isMerged: false, isRecoveryCodeRevoked: false };
+  return { status: 200, data: { ...data, ...overrides } };
+}
+
+function connectToApi(routes = {}) {
+  mockApi(routes);
+  services.network.setOnline(true);
+}
+
+async function storeGoogleSession() {
+  accountState.write(services.database, { ...GOOGLE_ACCOUNT, isSignInNeeded: false });
+  await services.tokenStore.writeToken('token');
+}
+
+function storeEndedSession() {
+  accountState.write(services.database, { ...GOOGLE_ACCOUNT, isSignInNeeded: true });
+}
+
+async function openAccount() {
+  const { navigateTo } = await renderApp(services);
+  await navigateTo('Tabs', { screen: 'Account' });
+}
+
+async function pressText(text) {
+  fireEvent.press(screen.getByText(text));
+  await flushUpdates();
+}
+
+describe('sync status', () => {
+  it('counts the changes and photos that wait while offline', async () => {
+    const photoRemoteId = await storePhoto(services, addPickedPhoto(services.fileStore));
+    addTestExhibit(services.database, { photoRemoteId });
+    await openAccount();
+
+    expect(screen.getByText('You’re offline')).toBeVisible();
+    expect(screen.getByText('2 changes waiting · 1 photo waiting')).toBeVisible();
+  });
+
+  it('says how long ago the museum was backed up', async () => {
+    connectToApi();
+    await openAccount();
+
+    await act(async () => services.clock.setNow('2026-06-15T12:02:00Z'));
+
+    expect(screen.getByText('Your museum is backed up')).toBeVisible();
+    expect(screen.getByText('1 exhibit · synced 2 minutes ago')).toBeVisible();
+  });
+
+  it('recovers from an unreachable server with Sync now', async () => {
+    connectToApi({ 'GET /sync': buildErrorResponse(503, 'service_unavailable') });
+    await openAccount();
+    expect(screen.getByText('The backup is out of reach')).toBeVisible();
+
+    mockApi();
+    await pressText('Sync now');
+
+    expect(screen.getByText('Your museum is backed up')).toBeVisible();
+  });
+
+  it('names a record that the server refused', async () => {
+    const rejectedRecords = [
+      { type: 'exhibit', id: exhibit.id, code: 'quota_exceeded', message: '' },
+    ];
+    connectToApi({ 'POST /sync': { status: 200, data: { rejectedRecords, missingMediaIds: [] } } });
+    await openAccount();
+
+    expect(screen.getByText('Wool sweater, never once worn')).toBeVisible();
+    expect(screen.getByText('Your backup is full.')).toBeVisible();
+  });
+});
+
+describe('sign-in', () => {
+  it('shows the linked provider', async () => {
+    connectToApi();
+    await openAccount();
+
+    mockApi({ 'POST /auth/link': buildLinkResponse(), 'GET /sync': GOOGLE_PULL });
+    await pressText('Sign in with Google');
+
+    expect(screen.getByText('Google')).toBeVisible();
+  });
+
+  it('leaves a status line when it is refused', async () => {
+    connectToApi({ 'POST /auth/link': buildErrorResponse(403, 'invalid_identity') });
+    await openAccount();
+
+    await pressText('Sign in with Google');
+
+    expect(screen.getByText('That sign-in wasn’t accepted. Nothing has changed.')).toBeVisible();
+  });
+
+  it('says nothing when the user cancels', async () => {
+    signInWithGoogle.mockResolvedValue(null);
+    connectToApi();
+    await openAccount();
+
+    await pressText('Sign in with Google');
+
+    expect(screen.queryByText(/Nothing has changed|try again/)).toBeNull();
+  });
+
+  it('says when a merge revoked the recovery code', async () => {
+    connectToApi({
+      'POST /auth/link': buildLinkResponse({ isMerged: true, isRecoveryCodeRevoked: true }),
+    });
+    await openAccount();
+
+    await pressText('Sign in with Google');
+
+    expect(screen.getByText(/Your earlier recovery code no longer works/)).toBeVisible();
+  });
+
+  it('asks before adding the exhibits to a different account', async () => {
+    storeEndedSession();
+    connectToApi({ 'POST /auth/link': buildLinkResponse({ ownerId: 'other-owner' }) });
+    await openAccount();
+
+    await pressText('Sign in with Google');
+
+    expect(screen.getByRole('heading', { name: 'This is another account' })).toBeVisible();
+  });
+
+  it('starts a new backup when the user can no longer sign in', async () => {
+    storeEndedSession();
+    connectToApi();
+    await openAccount();
+
+    await pressText('Start a new backup');
+    await pressText('Start backup');
+
+    expect(screen.getByText('Your museum is backed up')).toBeVisible();
+  });
+});
+
+describe('recovery code', () => {
+  it('saves a new code through the share sheet', async () => {
+    connectToApi({
+      'POST /auth/recovery-code': { status: 201, data: { recoveryCode: RECOVERY_CODE } },
+    });
+    await openAccount();
+
+    await pressText('Recovery code');
+    await pressText('Create a code');
+    await pressText('Save the code');
+
+    expect(services.shareSheet.sharedTexts).toEqual([`Vitrine recovery code: ${RECOVERY_CODE}`]);
+  });
+
+  it.each([
+    [' ', 'Enter your recovery code'],
+    [RECOVERY_CODE, 'That code doesn’t match a museum. Check it and try again.'],
+  ])('refuses the code %p with a message', async (code, expected) => {
+    connectToApi({ 'POST /auth/link': buildErrorResponse(403, 'invalid_identity') });
+    await openAccount();
+
+    await pressText('Use a recovery code');
+    fireEvent.changeText(screen.getByLabelText('Recovery code'), code);
+    await pressText('Restore with code');
+
+    expect(screen.getByText(expected)).toBeOnTheScreen();
+  });
+});
+
+describe('erasing', () => {
+  it('signs out with unsynced changes only after a warning', async () => {
+    await storeGoogleSession();
+    await openAccount();
+
+    await pressText('Sign out');
+    expect(screen.getByText('Some changes aren’t backed up yet, and will be lost.')).toBeVisible();
+    await pressText('Sign out anyway');
+
+    expect(listYearCounts(services.database)).toEqual([]);
+  });
+
+  it('deletes all data after a confirmation', async () => {
+    connectToApi();
+    await openAccount();
+
+    await pressText('Delete all data');
+    await pressText('Delete everything');
+
+    expect(listYearCounts(services.database)).toEqual([]);
+  });
+
+  it('deletes nothing while the backup is out of reach', async () => {
+    await storeGoogleSession();
+    await openAccount();
+
+    await pressText('Delete all data');
+    await pressText('Delete everything');
+
+    expect(screen.getByText('This needs a connection. Nothing has changed.')).toBeVisible();
+    expect(listYearCounts(services.database)).toEqual([{ year: 2026, exhibitCount: 1 }]);
+  });
+
+  it('says why the museum is empty after a deletion on another device', async () => {
+    await storeGoogleSession();
+    connectToApi({
+      'GET /sync': jest
+        .fn(() => ({ status: 200, data: buildPullResponse() }))
+        .mockReturnValueOnce(buildErrorResponse(410, 'account_deleted')),
+    });
+    await renderApp(services);
+
+    expect(screen.getByRole('heading', { name: 'Your museum was deleted' })).toBeVisible();
+  });
+});
+
+it('changes the display currency', async () => {
+  await openAccount();
+
+  await pressText('Display currency');
+  fireEvent(screen.getByLabelText('Currency'), 'valueChange', 'KRW');
+  await pressText('Done');
+
+  expect(screen.getByText('KRW ₩')).toBeVisible();
+});
