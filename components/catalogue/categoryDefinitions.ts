@@ -11,7 +11,7 @@ export function createCategoryDefinitions(): object[] {
     motif: { ...MOTIF_SIZE, strokes: createMotifStrokes(category, MOTIF_SIZE) },
     iconElements: CATEGORY_ICON_NODES[category].map(([tagName, attributes]) => ({
       tagName,
-      attributes: Object.entries(attributes).map(([name, value]) => ({ name, value })),
+      attributes: Object.entries<unknown>(attributes).map(([name, value]) => ({ name, value })),
     })),
   }));
 }

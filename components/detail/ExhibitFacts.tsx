@@ -7,6 +7,7 @@ import Tag from 'lucide-react-native/icons/tag';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ReviewRow } from '@/components/reviews/ReviewRow';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { ListRow } from '@/components/ui/ListRow';
 import type { Exhibit } from '@/domain/exhibits/exhibit';
@@ -48,6 +49,7 @@ export function ExhibitFacts({ exhibit, isLetGoDateIncluded }: ExhibitFactsProps
           value={t(`disposalMethods.${disposalMethod}`)}
         />
       )}
+      <ReviewRow exhibit={exhibit} />
     </ListGroup>
   );
 }

@@ -17,7 +17,7 @@ import { ExhibitDescription } from './ExhibitDescription';
 import { HeroImage } from './HeroImage';
 
 const HEADER_ROW_HEIGHT = 56;
-const HERO_HEIGHT_FRACTION = 0.375;
+const HERO_ASPECT_RATIO = 1.25;
 
 interface PhotoDetailProps {
   pedestal: ExhibitPedestal;
@@ -31,7 +31,7 @@ export function PhotoDetail({
   const { t } = useTranslation('detail');
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
-  const heroHeight = Math.round(useWindowDimensions().height * HERO_HEIGHT_FRACTION);
+  const heroHeight = Math.round(useWindowDimensions().width / HERO_ASPECT_RATIO);
   const [isHeroBehindHeader, setIsHeroBehindHeader] = useState(true);
   const hasCutout = selectExhibitMedia(exhibit, 'full')?.type === 'cutout';
   const heroType = hasCutout ? 'pedestal' : 'photo';

@@ -1,5 +1,9 @@
 import type { ImageLoadEventData } from 'expo-image';
-import { useCallback, useState } from 'react';
+import { useState } from 'react';
+
+// A resized image is decoded again with differently rounded dimensions. Ignoring so small a change
+// prevents a loop of resizing and decoding.
+const RELATIVE_TOLERANCE = 0.01;
 
 interface ImageAspectRatio {
   /** Width divided by height; null until the image has loaded. */
@@ -9,9 +13,13 @@ interface ImageAspectRatio {
 
 export function useImageAspectRatio(): ImageAspectRatio {
   const [aspectRatio, setAspectRatio] = useState<number | null>(null);
-  const handleLoad = useCallback(
-    ({ source }: ImageLoadEventData) => setAspectRatio(source.width / source.height),
-    [],
-  );
+
+  function handleLoad({ source }: ImageLoadEventData): void {
+    const loadedRatio = source.width / source.height;
+    if (aspectRatio === null || Math.abs(loadedRatio / aspectRatio - 1) > RELATIVE_TOLERANCE) {
+      setAspectRatio(loadedRatio);
+    }
+  }
+
   return { aspectRatio, handleLoad };
 }

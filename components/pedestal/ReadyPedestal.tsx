@@ -65,7 +65,7 @@ export function ReadyPedestal({ exhibit, cutoutFileName }: ReadyPedestalProps): 
             </Svg>
           </FadeIn>
           <Svg width={width} height={stageHeight} style={LAYER_STYLE}>
-            <Plinth plinth={plinth} bottomY={stageHeight} />
+            <Plinth plinth={plinth} bottomY={stageHeight - 1} />
             <BackgroundFade
               width={width}
               startY={labelY + plinth.radius * 0.3}

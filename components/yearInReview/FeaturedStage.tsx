@@ -40,7 +40,7 @@ export function FeaturedStage({
     centerX: firstColumnX + index * columnWidth + plinth.centerX,
   }));
   // The glow extends this far above the stage, behind the heading.
-  const overflowHeight = height * 0.6;
+  const overflowHeight = Math.ceil(height * 0.6);
 
   return (
     <View className="flex-row justify-center self-center" style={{ width }}>
@@ -66,7 +66,7 @@ export function FeaturedStage({
             />
           ))}
           {plinths.map((plinth, index) => (
-            <Plinth key={index} plinth={plinth} bottomY={height} />
+            <Plinth key={index} plinth={plinth} bottomY={height - 1} />
           ))}
           <BackgroundFade width={width} startY={height * 0.74} endY={height} />
         </Svg>

@@ -43,7 +43,7 @@ export function layOutFeaturedExhibits(
     };
   });
   return {
-    height: STAGE_HEIGHT * scale,
+    height: Math.floor(STAGE_HEIGHT * scale),
     columnWidth,
     columns: [second, first, third].filter((column) => column !== undefined),
   };
