@@ -16,7 +16,7 @@ export interface DraftContext {
   photoId: string | null;
 }
 
-export type DraftIssue =
+type DraftIssue =
   | ExhibitIssue
   | { field: 'name'; errorCode: 'photoOrNameRequired' }
   | { field: 'reasonCode'; errorCode: 'reasonRequired' }

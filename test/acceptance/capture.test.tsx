@@ -3,10 +3,10 @@ import { sql } from 'drizzle-orm';
 import { Linking, TextInput } from 'react-native';
 
 import {
-  choosePhotoSource,
   enterText,
   fillForm,
   listSavedExhibits,
+  openCapture,
   pressControl,
   takePhoto,
 } from '../support/exhibitForm';
@@ -18,12 +18,6 @@ let services;
 beforeEach(async () => {
   services = await createTestServices();
 });
-
-async function openCapture() {
-  const app = await renderApp(services);
-  await app.navigateTo('Capture');
-  return app;
-}
 
 async function enableKeepAdding() {
   fireEvent(screen.getByRole('switch', { name: 'Keep adding' }), 'valueChange', true);
@@ -46,7 +40,7 @@ describe('saving', () => {
   });
 
   it('acceptance check 2: a form with neither photo nor name is blocked', async () => {
-    await openCapture();
+    await openCapture(services);
 
     await pressControl('Broken', 'radio');
     await pressControl('Save');
@@ -57,7 +51,7 @@ describe('saving', () => {
   });
 
   it('acceptance check 3: Keep adding counts three saves, Nos. 001 to 003', async () => {
-    await openCapture();
+    await openCapture(services);
     await enableKeepAdding();
 
     for (const name of ['Mug', 'Lamp', 'Scarf']) {
@@ -71,7 +65,7 @@ describe('saving', () => {
   });
 
   it('starts the next name in a new, focused input under Keep adding', async () => {
-    await openCapture();
+    await openCapture(services);
     await enableKeepAdding();
     await fillForm('セーター');
     const composedInput = screen.getByLabelText('Name');
@@ -85,7 +79,7 @@ describe('saving', () => {
   });
 
   it('saves once for a double tap', async () => {
-    await openCapture();
+    await openCapture(services);
     await fillForm('Mug');
 
     const saveButton = screen.getByRole('button', { name: 'Save' });
@@ -99,7 +93,7 @@ describe('saving', () => {
   });
 
   it('saves the optional fields', async () => {
-    await openCapture();
+    await openCapture(services);
     await fillForm('Mug', 'Other');
     await enterText('Note', 'a gift');
     await pressControl('Category: Kitchen');
@@ -125,7 +119,7 @@ describe('saving', () => {
   });
 
   it('lands in the Gallery on the year of a back-dated exhibit', async () => {
-    await openCapture();
+    await openCapture(services);
     await fillForm('Mug');
     await pressControl(/Price and dates/);
     await pressControl(/^Let go/);
@@ -137,7 +131,7 @@ describe('saving', () => {
   });
 
   it('reveals and focuses an invalid field of a collapsed section', async () => {
-    await openCapture();
+    await openCapture(services);
     await fillForm('Mug');
     await pressControl(/Price and dates/);
     await enterText('Price', '-5');
@@ -151,7 +145,7 @@ describe('saving', () => {
   });
 
   it('keeps the form and says why when the database refuses every write', async () => {
-    await openCapture();
+    await openCapture(services);
     services.database.run(sql`PRAGMA query_only = ON`);
     await fillForm('Mug');
 
@@ -165,60 +159,13 @@ describe('saving', () => {
     addTestExhibit(services.database, { photoRemoteId: 'photo' });
     // A card resolves the URI of its thumbnail on every render.
     const getMediaUri = jest.spyOn(services.fileStore, 'getMediaUri');
-    await openCapture();
+    await openCapture(services);
     expect(getMediaUri).toHaveBeenCalledWith('photo.thumbnail.jpg');
     getMediaUri.mockClear();
 
     await fillForm('Mug');
 
     expect(getMediaUri).not.toHaveBeenCalled();
-  });
-});
-
-describe('photos and files', () => {
-  it('clears "Add a photo or a name" once a photo is taken', async () => {
-    await openCapture();
-    await pressControl('Save');
-
-    await takePhoto(services);
-
-    expect(screen.queryByText('Add a photo or a name')).toBeNull();
-    expect(screen.getByText('Untitled piece')).toBeOnTheScreen();
-  });
-
-  it('links to Settings when the camera is denied', async () => {
-    services.photoPicker.cameraResult = { status: 'denied' };
-    await openCapture();
-
-    await choosePhotoSource('Take a photo');
-    await pressControl('Open Settings');
-
-    expect(services.systemSettings.openAppSettings).toHaveBeenCalledTimes(1);
-  });
-
-  it('keeps only the name of a file that is not an image', async () => {
-    const uri = services.fileStore.addTemporaryFile('copy', new Uint8Array([1]));
-    services.documentPicker.pickFile.mockResolvedValue({ uri, name: 'Thesis.pdf', mimeType: null });
-    await openCapture();
-
-    await choosePhotoSource('Choose a file');
-
-    expect(screen.getByLabelText('Name')).toHaveDisplayValue('Thesis.pdf');
-    expect(screen.getByRole('button', { name: 'Category: Digital' })).toBeOnTheScreen();
-    expect(services.fileStore.bytesByUri.size).toBe(0);
-  });
-
-  it('stores a photo on retry after the disk was full', async () => {
-    services.photoPicker.libraryUris = [addPickedPhoto(services.fileStore)];
-    services.fileStore.isDiskFull = true;
-    await openCapture();
-    await choosePhotoSource(/Choose from library/);
-    expect(screen.getByText(/^The photo couldn’t be stored/)).toBeOnTheScreen();
-
-    services.fileStore.isDiskFull = false;
-    await pressControl('Try again');
-
-    expect(screen.getByRole('button', { name: 'Replace the photo' })).toBeOnTheScreen();
   });
 });
 
@@ -244,7 +191,7 @@ describe('the link of the widget', () => {
 
 describe('leaving', () => {
   it('asks before closing a filled form, and then deletes its photo', async () => {
-    await openCapture();
+    await openCapture(services);
     await takePhoto(services);
 
     await pressControl('Close');
@@ -256,7 +203,7 @@ describe('leaving', () => {
   });
 
   it('reopens a killed draft with the pending photo, and dates it on the day of saving', async () => {
-    const { killApp } = await openCapture();
+    const { killApp } = await openCapture(services);
     await fillForm('Mug');
     killApp();
     services.photoPicker.pendingUris = [addPickedPhoto(services.fileStore)];

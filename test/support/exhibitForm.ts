@@ -3,7 +3,13 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { exhibits } from '@/database/schema';
 
 import { addPickedPhoto } from './photos';
-import { flushUpdates } from './renderApp';
+import { flushUpdates, renderApp } from './renderApp';
+
+export async function openCapture(services) {
+  const app = await renderApp(services);
+  await app.navigateTo('Capture');
+  return app;
+}
 
 export async function pressControl(name: string | RegExp, role = 'button') {
   await act(async () => fireEvent.press(screen.getByRole(role, { name })));

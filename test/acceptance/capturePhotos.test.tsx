@@ -5,8 +5,10 @@ import {
   choosePhotoSource,
   fillForm,
   listSavedExhibits,
+  openCapture,
   pressControl,
   shareFiles,
+  takePhoto,
 } from '../support/exhibitForm';
 import { addPickedPhoto } from '../support/photos';
 import { createTestServices, flushUpdates, renderApp } from '../support/renderApp';
@@ -21,8 +23,7 @@ const createPhotoUris = (length) =>
 
 async function pickPhotos(uris) {
   services.photoPicker.libraryUris = uris;
-  const app = await renderApp(services);
-  await app.navigateTo('Capture');
+  const app = await openCapture(services);
   await choosePhotoSource(/Choose from library/);
   return app;
 }
@@ -43,6 +44,53 @@ function blockEncoding(blockedUri) {
   };
   return unblockEncoding;
 }
+
+describe('photos and files', () => {
+  it('clears "Add a photo or a name" once a photo is taken', async () => {
+    await openCapture(services);
+    await pressControl('Save');
+
+    await takePhoto(services);
+
+    expect(screen.queryByText('Add a photo or a name')).toBeNull();
+    expect(screen.getByText('Untitled piece')).toBeOnTheScreen();
+  });
+
+  it('links to Settings when the camera is denied', async () => {
+    services.photoPicker.cameraResult = { status: 'denied' };
+    await openCapture(services);
+
+    await choosePhotoSource('Take a photo');
+    await pressControl('Open Settings');
+
+    expect(services.systemSettings.openAppSettings).toHaveBeenCalledTimes(1);
+  });
+
+  it('keeps only the name of a file that is not an image', async () => {
+    const uri = services.fileStore.addTemporaryFile('copy', new Uint8Array([1]));
+    services.documentPicker.pickFile.mockResolvedValue({ uri, name: 'Thesis.pdf', mimeType: null });
+    await openCapture(services);
+
+    await choosePhotoSource('Choose a file');
+
+    expect(screen.getByLabelText('Name')).toHaveDisplayValue('Thesis.pdf');
+    expect(screen.getByRole('button', { name: 'Category: Digital' })).toBeOnTheScreen();
+    expect(services.fileStore.bytesByUri.size).toBe(0);
+  });
+
+  it('stores a photo on retry after the disk was full', async () => {
+    services.photoPicker.libraryUris = [addPickedPhoto(services.fileStore)];
+    services.fileStore.isDiskFull = true;
+    await openCapture(services);
+    await choosePhotoSource(/Choose from library/);
+    expect(screen.getByText(/^The photo couldn’t be stored/)).toBeOnTheScreen();
+
+    services.fileStore.isDiskFull = false;
+    await pressControl('Try again');
+
+    expect(screen.getByRole('button', { name: 'Replace the photo' })).toBeOnTheScreen();
+  });
+});
 
 describe('many photos', () => {
   it('turns 60 photos into 60 exhibits in two taps', async () => {
