@@ -45,6 +45,7 @@ describe('values', () => {
   it.each([
     ['Price', '$1,284.50', 128450, 'USD'],
     ['Price', '1.284,50 €', 128450, 'EUR'],
+    ['Price', '1.2845E+03', 128450, 'USD'],
     ['Price', '0', 0, 'USD'],
     ['Price', 'n/a', null, null],
     ['Price', '1.284\nMug;2024-03-10;2,50', 128400, 'USD'],

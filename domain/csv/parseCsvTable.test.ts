@@ -9,6 +9,7 @@ describe('parseCsvTable', () => {
     ['CR', 'Name;Price\rLamp, brass;12,50\r'],
     ['empty rows', '\nName;Price\n;\n  \nLamp, brass;12,50\n;;\n\n'],
     ['a title', 'My things, 2024\nSaved;2024-03-09\n\nName;Price\nLamp, brass;12,50\n'],
+    ['a code fence', '```csv\nName;Price\nLamp, brass;12,50\n```'],
     ['a sep= line', 'sep=;\nName;Price\nLamp, brass;12,50\n'],
     ['spaces after delimiters', 'Name, Price\n"Lamp, brass", "12,50"\n'],
     ['a line break in a cell', 'Name;Price\n"Lamp,\nbrass";12,50\n'],

@@ -16,6 +16,9 @@ const SAMPLE_ROW_COUNT = 30;
 // Excel can save every row of a formatted sheet, including the empty ones.
 const MAX_ROW_NUMBER = 2 ** 20 + 1;
 
+// A Markdown code fence or rule, which a table copied from a message brings along.
+const DECORATION_PATTERN = /^(```\w*|[-=_*]{3,})$/;
+
 interface Layout {
   delimiter: string;
   firstRowNumber: number;
@@ -26,7 +29,7 @@ interface Layout {
 function cleanCells(rawCells: string[]): string[] {
   const cells = rawCells.map((cell) => cell && unescapeFormula(cleanText(cell)));
   while (cells.at(-1) === '') cells.pop();
-  return cells;
+  return cells.every((cell) => DECORATION_PATTERN.test(cell)) ? [] : cells;
 }
 
 /** Papa Parse reads a quote as text unless it directly follows the delimiter. */
@@ -89,6 +92,9 @@ function parseRows(text: string, { delimiter, firstRowNumber }: Layout): CsvRow[
           rowNumber,
         });
       }
+      if (data.findLastIndex(Boolean) >= MAX_CSV_COLUMN_COUNT) {
+        throw new TransferError('tooManyColumns', `Column count exceeds ${MAX_CSV_COLUMN_COUNT}`);
+      }
       const cells = cleanCells(data);
       if (rowNumber >= firstRowNumber && cells.length > 0) {
         if (rows.length > 0 || !isHeaderRow(cells)) dataRowCount += 1;
@@ -118,11 +124,5 @@ export function parseCsvTable(csvText: string): CsvTable {
     (count, { cells }) => Math.max(count, cells.findLastIndex(Boolean) + 1),
     0,
   );
-  if (columnCount > MAX_CSV_COLUMN_COUNT) {
-    throw new TransferError(
-      'tooManyColumns',
-      `columnCount ${columnCount} exceeds ${MAX_CSV_COLUMN_COUNT}`,
-    );
-  }
   return { delimiter: layout.delimiter, rows, columnCount };
 }

@@ -13,6 +13,7 @@ import { isBlankValue } from './vocabulary';
 
 const DECIMAL_COMMA_LOCALE = 'es-ES';
 const DECIMAL_POINT_LOCALE = 'en-US';
+const SCIENTIFIC_NOTATION_PATTERN = /^\d([.,]\d+)?e[+-]\d+$/i;
 
 export interface PriceFormat {
   /** A locale with the column's decimal mark, which decides what "1.234" means. */
@@ -84,7 +85,9 @@ export function parsePriceCells(
   if (priceCurrency === null)
     return { errorCode: 'unknownCurrency', field: 'currency', value: currencyText };
 
-  const result = parsePrice(priceText, priceCurrency, format.localeTag);
+  const result = SCIENTIFIC_NOTATION_PATTERN.test(priceText)
+    ? parsePrice(String(Number(priceText.replace(',', '.'))), priceCurrency, DECIMAL_POINT_LOCALE)
+    : parsePrice(priceText, priceCurrency, format.localeTag);
   if ('errorCode' in result) return { ...result, field: 'price', value: priceText };
   return result.priceMinor === 0 && format.isZeroUnknown
     ? UNKNOWN_PRICE

@@ -15,10 +15,11 @@ function toCanonicalValue(cell: string): string {
 
   const numberText = text.replace(/\p{Sc}/gu, '').trim();
   const decimal = parseDecimal(numberText, { minorDigitCount: 0, localeTag: 'en-US' });
-  if ('digits' in decimal) return String(Number(`${decimal.digits}e${decimal.exponent}`));
+  const value =
+    'digits' in decimal ? String(Number(`${decimal.digits}e${decimal.exponent}`)) : text;
 
   // Sorted parts are the same whichever order of day and month the user chooses.
-  return listDateReadings(text)[0]?.date.split('-').sort().join('-') ?? text;
+  return listDateReadings(value)[0]?.date.split('-').sort().join('-') ?? value;
 }
 
 /**

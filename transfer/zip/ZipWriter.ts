@@ -3,6 +3,7 @@ import { strToU8, Zip, ZipDeflate, ZipPassThrough } from 'fflate';
 import {
   checkArchiveSize,
   MAX_ARCHIVE_BYTE_COUNT,
+  MAX_IMAGE_BYTE_COUNT,
   MAX_MANIFEST_BYTE_COUNT,
 } from '@/domain/transfer/limits';
 import type { FileWriter } from '@/services/fileStore';
@@ -23,6 +24,7 @@ export class ZipWriter {
 
   /** Stores `bytes` as they are, since images are already compressed. */
   addImage(path: string, bytes: Uint8Array): void {
+    checkArchiveSize(bytes.length, MAX_IMAGE_BYTE_COUNT);
     const entry = new ZipPassThrough(path);
     this.zip.add(entry);
     entry.push(bytes, true);
