@@ -44,6 +44,7 @@ export function ExhibitPreviewList({
   exhibits: readonly ArchivedExhibit[];
 }): ReactNode {
   const { t } = useTranslation('transfer');
+  const photoCount = exhibits.filter(({ photoPath }) => photoPath).length;
   return (
     <View className="gap-2">
       <SectionLabel>{t('preview.heading', { count: exhibits.length })}</SectionLabel>
@@ -57,6 +58,11 @@ export function ExhibitPreviewList({
           </Text>
         )}
       </ListGroup>
+      {photoCount > 0 && (
+        <Text variant="caption" face="italic" tone="textSecondary" className="text-center">
+          {t('preview.photoCount', { count: photoCount })}
+        </Text>
+      )}
     </View>
   );
 }

@@ -72,13 +72,6 @@ export function ExportOverview({
       }
     >
       <TransferHeading icon={Archive} title={t('export.heading')} hint={t('export.hint')} />
-      <ContentsList counts={counts}>
-        <ListRow
-          icon={Table}
-          label={t('export.spreadsheet')}
-          value={t('export.spreadsheetFormat')}
-        />
-      </ContentsList>
       {counts.missingPhotoCount > 0 && (
         <Notice
           icon={isOnline ? CloudDownload : CloudOff}
@@ -87,6 +80,13 @@ export function ExportOverview({
           })}
         />
       )}
+      <ContentsList counts={counts}>
+        <ListRow
+          icon={Table}
+          label={t('export.spreadsheet')}
+          value={t('export.spreadsheetFormat')}
+        />
+      </ContentsList>
     </ScreenBody>
   );
 }

@@ -8,7 +8,7 @@ import { ListRow } from '@/components/ui/ListRow';
 import { Notice } from '@/components/ui/Notice';
 import { Switch } from '@/components/ui/Switch';
 import type { ArchivedExhibit } from '@/domain/archive/manifest';
-import type { ImportPlan } from '@/domain/transfer/importPlan';
+import { type ImportPlan, isAlreadyImported } from '@/domain/transfer/importPlan';
 
 import { ExhibitPreviewList } from './ExhibitPreviewList';
 import { TransferHeading } from './TransferHeading';
@@ -27,11 +27,11 @@ export function ImportPlanSummary({
   onRestoreChange,
 }: ImportPlanSummaryProps): ReactNode {
   const { t } = useTranslation('transfer');
-  const { existingCount, newExhibits, deletedExhibits } = plan;
+  const { existingCount, deletedExhibits } = plan;
   const existingText = t('preview.existing', { count: existingCount });
   const restoreLabel = t('preview.restore', { count: deletedExhibits.length });
 
-  if (existingCount > 0 && newExhibits.length + deletedExhibits.length === 0) {
+  if (isAlreadyImported(plan)) {
     return <TransferHeading icon={Landmark} title={t('preview.nothingNew')} hint={existingText} />;
   }
   return (

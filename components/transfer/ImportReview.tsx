@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { type PropsWithChildren, type ReactNode, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -10,7 +11,7 @@ import { ScreenBody } from '@/components/ui/ScreenBody';
 import { Text } from '@/components/ui/Text';
 import type { ArchivedExhibit } from '@/domain/archive/manifest';
 import type { RefusedRow } from '@/domain/csv/rowProblem';
-import { planImport, selectExhibits } from '@/domain/transfer/importPlan';
+import { isAlreadyImported, planImport, selectExhibits } from '@/domain/transfer/importPlan';
 import { useImport, useMuseumIds } from '@/hooks/transfer/useImport';
 import type { OpenedFile } from '@/hooks/transfer/useImportFile';
 
@@ -34,7 +35,8 @@ export function ImportReview({
   refusedRows = [],
   children,
 }: ImportReviewProps): ReactNode {
-  const { t } = useTranslation('transfer');
+  const { t } = useTranslation(['transfer', 'common']);
+  const navigation = useNavigation();
   const { data: museumIds, isError, refetch } = useMuseumIds();
   const { startImport, cancelTask, isRunning, progress, result, failure } = useImport();
   const [shouldRestoreDeleted, setShouldRestoreDeleted] = useState(false);
@@ -67,11 +69,15 @@ export function ImportReview({
               {t('refused.summary', { count: refusedRows.length })}
             </Text>
           )}
-          <Button
-            label={count > 0 ? t('preview.confirm', { count }) : t('import.title')}
-            isDisabled={count === 0}
-            onPress={() => exhibits && startImport({ file, exhibits, shouldRestoreDeleted })}
-          />
+          {plan && isAlreadyImported(plan) ? (
+            <Button label={t('common:actions.done')} onPress={() => navigation.goBack()} />
+          ) : (
+            <Button
+              label={count > 0 ? t('preview.confirm', { count }) : t('import.title')}
+              isDisabled={count === 0}
+              onPress={() => exhibits && startImport({ file, exhibits, shouldRestoreDeleted })}
+            />
+          )}
         </BottomBar>
       }
     >

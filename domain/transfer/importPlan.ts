@@ -53,3 +53,11 @@ export function selectExhibits(plan: ImportPlan, shouldRestoreDeleted: boolean):
     (left, right) => left.number - right.number,
   );
 }
+
+export function isAlreadyImported({
+  existingCount,
+  newExhibits,
+  deletedExhibits,
+}: ImportPlan): boolean {
+  return existingCount > 0 && newExhibits.length + deletedExhibits.length === 0;
+}
