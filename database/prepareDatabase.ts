@@ -18,6 +18,8 @@ export function prepareDatabase(database: Database): void {
   }
 
   database.run(sql`PRAGMA foreign_keys = ON`);
+  // Android has no default directory for SQLite's temporary files, which large statements need.
+  database.run(sql`PRAGMA temp_store = MEMORY`);
   if (schemaVersion === MIGRATIONS.length) return;
 
   database.transaction((transaction) => {

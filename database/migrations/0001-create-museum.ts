@@ -32,6 +32,11 @@ export const CREATE_MUSEUM_STATEMENTS: readonly string[] = [
   `CREATE INDEX exhibits_by_number ON exhibits (number)`,
   // With the text in the index, a search reads table rows only for its matches.
   `CREATE INDEX exhibits_by_let_go_date ON exhibits (let_go_at, number, normalized_text)`,
+  // Patterns, Year in review and Before you buy read these covering indexes instead of the table.
+  `CREATE INDEX exhibits_by_reason ON exhibits
+    (reason_code, let_go_at, number, price_minor, price_currency, disposal_method)`,
+  `CREATE INDEX exhibits_by_category ON exhibits
+    (category, let_go_at, number, id, bought_at, last_used_at, reason_code, normalized_name)`,
 
   `CREATE TABLE tombstones (
     id TEXT NOT NULL PRIMARY KEY,
