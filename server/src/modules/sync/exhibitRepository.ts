@@ -1,7 +1,12 @@
 import type { Database } from '../../database/pool.js';
 import { getSingleRow } from '../../database/rows.js';
 import type { OwnerTransaction } from '../account/ownerLock.js';
-import { convertFromRow, convertToRow, EXHIBIT_COLUMNS, type ExhibitRow } from './exhibitRow.js';
+import {
+  convertFromRow,
+  convertToRow,
+  EXHIBIT_COLUMN_TYPES,
+  type ExhibitRow,
+} from './exhibitRow.js';
 import type { Exhibit, ExhibitRecord } from './recordSchemas.js';
 import { saveVersionedRows, type VersionRange } from './versionRepository.js';
 
@@ -88,5 +93,10 @@ export function saveExhibits(
   transaction: OwnerTransaction,
   exhibits: ExhibitRecord[],
 ): Promise<void> {
-  return saveVersionedRows(transaction, 'exhibits', EXHIBIT_COLUMNS, exhibits.map(convertToRow));
+  return saveVersionedRows(
+    transaction,
+    'exhibits',
+    EXHIBIT_COLUMN_TYPES,
+    exhibits.map(convertToRow),
+  );
 }

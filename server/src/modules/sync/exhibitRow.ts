@@ -1,4 +1,5 @@
 import type { Exhibit, ExhibitRecord } from './recordSchemas.js';
+import type { ColumnTypes } from './versionRepository.js';
 
 interface LiveRow {
   id: string;
@@ -42,38 +43,38 @@ interface TombstoneRow {
 
 export type ExhibitRow = LiveRow | TombstoneRow;
 
-export const EXHIBIT_COLUMNS: (keyof LiveRow)[] = [
-  'id',
-  'number',
-  'name',
-  'kind',
-  'category',
-  'is_category_edited',
-  'title',
-  'is_title_edited',
-  'reason_code',
-  'reason_text',
-  'disposal_method',
-  'price_minor',
-  'price_currency',
-  'bought_at',
-  'last_used_at',
-  'let_go_at',
-  'photo_remote_id',
-  'cutout_remote_id',
-  'created_at',
-  'updated_at',
-  'deleted_at',
-  'name_edited_at',
-  'title_edited_at',
-  'kind_edited_at',
-  'category_edited_at',
-  'reason_edited_at',
-  'disposal_method_edited_at',
-  'price_edited_at',
-  'dates_edited_at',
-  'photo_edited_at',
-];
+export const EXHIBIT_COLUMN_TYPES: ColumnTypes<LiveRow> = {
+  id: 'uuid',
+  number: 'integer',
+  name: 'text',
+  kind: 'text',
+  category: 'text',
+  is_category_edited: 'boolean',
+  title: 'text',
+  is_title_edited: 'boolean',
+  reason_code: 'text',
+  reason_text: 'text',
+  disposal_method: 'text',
+  price_minor: 'bigint',
+  price_currency: 'text',
+  bought_at: 'date',
+  last_used_at: 'date',
+  let_go_at: 'date',
+  photo_remote_id: 'uuid',
+  cutout_remote_id: 'uuid',
+  created_at: 'timestamptz',
+  updated_at: 'timestamptz',
+  deleted_at: 'timestamptz',
+  name_edited_at: 'bigint',
+  title_edited_at: 'bigint',
+  kind_edited_at: 'bigint',
+  category_edited_at: 'bigint',
+  reason_edited_at: 'bigint',
+  disposal_method_edited_at: 'bigint',
+  price_edited_at: 'bigint',
+  dates_edited_at: 'bigint',
+  photo_edited_at: 'bigint',
+};
 
 export function convertToRow(exhibit: ExhibitRecord): ExhibitRow {
   const { id, number } = exhibit;

@@ -1,7 +1,7 @@
 import type { Database } from '../../database/pool.js';
 import type { OwnerTransaction } from '../account/ownerLock.js';
 import type { Review } from './recordSchemas.js';
-import { saveVersionedRows, type VersionRange } from './versionRepository.js';
+import { type ColumnTypes, saveVersionedRows, type VersionRange } from './versionRepository.js';
 
 interface ReviewRow {
   id: string;
@@ -14,16 +14,16 @@ interface ReviewRow {
   outcome_edited_at: number;
 }
 
-const REVIEW_COLUMNS: (keyof ReviewRow)[] = [
-  'id',
-  'due_at',
-  'outcome',
-  'answer',
-  'answered_at',
-  'updated_at',
-  'schedule_edited_at',
-  'outcome_edited_at',
-];
+const REVIEW_COLUMN_TYPES: ColumnTypes<ReviewRow> = {
+  id: 'uuid',
+  due_at: 'date',
+  outcome: 'text',
+  answer: 'text',
+  answered_at: 'timestamptz',
+  updated_at: 'timestamptz',
+  schedule_edited_at: 'bigint',
+  outcome_edited_at: 'bigint',
+};
 
 function convertToRow(review: Review): ReviewRow {
   return {
@@ -74,7 +74,7 @@ export async function findReviewsByIds(
 }
 
 export function saveReviews(transaction: OwnerTransaction, reviews: Review[]): Promise<void> {
-  return saveVersionedRows(transaction, 'reviews', REVIEW_COLUMNS, reviews.map(convertToRow));
+  return saveVersionedRows(transaction, 'reviews', REVIEW_COLUMN_TYPES, reviews.map(convertToRow));
 }
 
 export async function deleteReviews(

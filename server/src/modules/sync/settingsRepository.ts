@@ -1,7 +1,7 @@
 import type { Database } from '../../database/pool.js';
 import type { OwnerTransaction } from '../account/ownerLock.js';
 import type { Settings } from './recordSchemas.js';
-import { saveVersionedRows, type VersionRange } from './versionRepository.js';
+import { type ColumnTypes, saveVersionedRows, type VersionRange } from './versionRepository.js';
 
 interface SettingsRow {
   display_currency: string;
@@ -9,6 +9,13 @@ interface SettingsRow {
   display_currency_edited_at: number;
   notifications_on_edited_at: number;
 }
+
+const SETTINGS_COLUMN_TYPES: ColumnTypes<SettingsRow> = {
+  display_currency: 'text',
+  notifications_on: 'boolean',
+  display_currency_edited_at: 'bigint',
+  notifications_on_edited_at: 'bigint',
+};
 
 export async function findSettings(
   database: Database,
@@ -38,5 +45,5 @@ export function saveSettings(transaction: OwnerTransaction, settings: Settings):
     display_currency_edited_at: settings.editedAt.displayCurrency,
     notifications_on_edited_at: settings.editedAt.notificationsOn,
   };
-  return saveVersionedRows(transaction, 'settings', Object.keys(row), [row]);
+  return saveVersionedRows(transaction, 'settings', SETTINGS_COLUMN_TYPES, [row]);
 }

@@ -3,6 +3,11 @@ import { getSingleRow } from '../../database/rows.js';
 import type { OwnerTransaction } from '../account/ownerLock.js';
 import { reserveVersions } from '../account/repository.js';
 
+const VERSIONED_TABLES = ['exhibits', 'reviews', 'settings'] as const;
+
+/** The PostgreSQL type of each column of `Row`. */
+export type ColumnTypes<Row> = Record<keyof Row, string>;
+
 /** The versions greater than `after` and not greater than `through`. */
 export interface VersionRange {
   after: number;
@@ -23,14 +28,15 @@ export async function limitVersionRange(
   maxRecordCount: number,
 ): Promise<VersionRange> {
   if (range.through - range.after <= maxRecordCount) return range;
+  // Without its own LIMIT, each table is read to the end of the range for every page.
+  const tableQueries = VERSIONED_TABLES.map(
+    (table) => `(
+      SELECT version FROM ${table} WHERE owner_id = $1 AND version > $2 AND version <= $3
+      ORDER BY version LIMIT $4 + 1
+    )`,
+  );
   const { rows } = await database.query<{ version: number }>(
-    `SELECT version FROM (
-       SELECT owner_id, version FROM exhibits
-       UNION ALL SELECT owner_id, version FROM reviews
-       UNION ALL SELECT owner_id, version FROM settings
-     ) AS records
-     WHERE owner_id = $1 AND version > $2 AND version <= $3
-     ORDER BY version OFFSET $4 LIMIT 1`,
+    `${tableQueries.join(' UNION ALL ')} ORDER BY version OFFSET $4 LIMIT 1`,
     [ownerId, range.after, range.through, maxRecordCount],
   );
   const [firstExcluded] = rows;
@@ -38,25 +44,27 @@ export async function limitVersionRange(
 }
 
 /**
- * Upserts the `columns` of `rows` in one statement, giving each row the owner's next version.
- * A column that a row omits becomes NULL.
+ * Upserts `rows` in one statement, giving each the owner's next version. A column that a row omits
+ * becomes NULL.
  */
-export async function saveVersionedRows(
+export async function saveVersionedRows<Column extends string>(
   transaction: OwnerTransaction,
-  table: 'exhibits' | 'reviews' | 'settings',
-  columns: string[],
-  rows: object[],
+  table: (typeof VERSIONED_TABLES)[number],
+  columnTypes: Record<Column, string>,
+  rows: Partial<Record<NoInfer<Column>, unknown>>[],
 ): Promise<void> {
   if (rows.length === 0) return;
   const firstVersion = await reserveVersions(transaction, rows.length);
+  const columns = Object.keys(columnTypes) as Column[];
+  const parameters = columns.map((column, index) => `$${index + 3}::${columnTypes[column]}[]`);
   const assignments = columns.map((column) => `${column} = excluded.${column}`);
   await transaction.client.query(
     `INSERT INTO ${table} (owner_id, version, ${columns.join()})
      SELECT $1, $2 + ordinality - 1, ${columns.join()}
-     FROM jsonb_populate_recordset(NULL::${table}, $3) WITH ORDINALITY
+     FROM unnest(${parameters.join()}) WITH ORDINALITY AS input (${columns.join()}, ordinality)
      ON CONFLICT ON CONSTRAINT ${table}_pkey
      DO UPDATE SET version = excluded.version, ${assignments.join()}`,
-    [transaction.ownerId, firstVersion, JSON.stringify(rows)],
+    [transaction.ownerId, firstVersion, ...columns.map((column) => rows.map((row) => row[column]))],
   );
 }
 
