@@ -3,11 +3,17 @@ import type { SQLiteColumn, SQLiteTable } from 'drizzle-orm/sqlite-core';
 
 import type { Database } from './database';
 
-// Both functions bind a list as one JSON parameter. That has no limit on the number of values,
-// and is several times faster than building and binding a parameter for each.
+/**
+ * Returns the entries of an array or an object as a table with the columns `key` and `value`. One
+ * JSON parameter has no limit on the number of values, and binds several times faster than one
+ * parameter for each; as UTF-8 bytes, it needs no conversion in the driver.
+ */
+export function toJsonTable(entries: object): SQL {
+  return sql`json_each(CAST(${new TextEncoder().encode(JSON.stringify(entries))} AS TEXT))`;
+}
 
 export function isOneOf(column: SQLiteColumn, values: readonly (string | number)[]): SQL {
-  return sql`${column} IN (SELECT value FROM json_each(${JSON.stringify(values)}))`;
+  return sql`${column} IN (SELECT value FROM ${toJsonTable(values)})`;
 }
 
 /** Inserts `rows`, overwriting each stored row that has the same primary key. */
@@ -28,7 +34,7 @@ export function upsertRows<Table extends SQLiteTable>(
   // parses `ON CONFLICT` as a join condition.
   database.run(sql`
     WITH input AS MATERIALIZED (
-      SELECT jsonb(value) AS row_values FROM json_each(${JSON.stringify(valueLists)})
+      SELECT jsonb(value) AS row_values FROM ${toJsonTable(valueLists)}
     )
     INSERT INTO ${table} (${sql.raw(names)}) SELECT ${sql.raw(values)} FROM input WHERE true
     ON CONFLICT DO UPDATE SET ${sql.raw(assignments)}

@@ -1,17 +1,11 @@
 import { and, desc, eq, isNull, sql } from 'drizzle-orm';
 
-import { isOneOf } from '@/database/bulkStatements';
+import { isOneOf, toJsonTable } from '@/database/bulkStatements';
 import type { Database } from '@/database/database';
 import { exhibits, outbox, reviews, settings, tombstones } from '@/database/schema';
 
 export type OutboxEntry = Omit<typeof outbox.$inferSelect, 'errorCode'>;
 export type RecordType = OutboxEntry['recordType'];
-
-const entryColumns = {
-  recordType: outbox.recordType,
-  recordId: outbox.recordId,
-  revision: outbox.revision,
-};
 
 /** A record that is already queued gets a new revision and loses its error. */
 const REQUEUE_ON_CONFLICT = sql`ON CONFLICT DO UPDATE SET revision = revision + 1, error_code = NULL`;
@@ -24,7 +18,7 @@ export function enqueueRecords(
 ): void {
   database.run(sql`
     INSERT INTO ${outbox} (record_type, record_id, revision)
-    SELECT ${recordType}, value, 1 FROM json_each(${JSON.stringify(recordIds)}) WHERE true
+    SELECT ${recordType}, value, 1 FROM ${toJsonTable(recordIds)} WHERE true
     ${REQUEUE_ON_CONFLICT}
   `);
 }
@@ -72,34 +66,31 @@ export function findQueuedIds(
  * renumbers anything, and a restoring device receives the top of the Gallery first.
  */
 export function listPendingEntries(database: Database): OutboxEntry[] {
+  const { recordType, recordId, revision } = outbox;
   return database
-    .select(entryColumns)
+    .select({ recordType, recordId, revision })
     .from(outbox)
     .where(isNull(outbox.errorCode))
     .orderBy(outbox.recordType, desc(sql`rowid`))
     .all();
 }
 
-/** Removes and returns those of `entries` whose record has not been saved again. */
-export function completeEntries(
-  database: Database,
-  entries: readonly OutboxEntry[],
-): OutboxEntry[] {
-  const keys = entries.map(({ recordType, recordId, revision }) => [
-    recordType,
-    recordId,
-    revision,
-  ]);
-  return database
-    .delete(outbox)
-    .where(
-      sql`rowid IN (
-        SELECT ${outbox}.rowid FROM json_each(${JSON.stringify(keys)}) CROSS JOIN ${outbox}
-        ON record_type = value ->> 0 AND record_id = value ->> 1 AND revision = value ->> 2
-      )`,
-    )
-    .returning(entryColumns)
-    .all();
+/** Removes those of `entries` whose record has not been saved again. */
+export function completeEntries(database: Database, entries: readonly OutboxEntry[]): void {
+  for (const recordType of new Set(entries.map((entry) => entry.recordType))) {
+    const revisionsById = Object.fromEntries(
+      entries
+        .filter((entry) => entry.recordType === recordType)
+        .map(({ recordId, revision }) => [recordId, revision]),
+    );
+    // CROSS JOIN makes SQLite look up each id, where it would otherwise scan the outbox.
+    database.run(sql`
+      DELETE FROM ${outbox} WHERE rowid IN (
+        SELECT ${outbox}.rowid FROM ${toJsonTable(revisionsById)} CROSS JOIN ${outbox}
+        ON record_type = ${recordType} AND record_id = key AND revision = value
+      )
+    `);
+  }
 }
 
 /** Excludes `entry` from pushes until its record is saved again. */

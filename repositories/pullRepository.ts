@@ -1,5 +1,6 @@
 import { sql } from 'drizzle-orm';
 
+import { toJsonTable } from '@/database/bulkStatements';
 import type { Database } from '@/database/database';
 import { exhibits, tombstones } from '@/database/schema';
 import type { ExhibitRecord, Tombstone } from '@/domain/exhibits/exhibit';
@@ -34,7 +35,7 @@ function adoptNumbers(database: Database, records: readonly ExhibitRecord[]): vo
   for (const table of [exhibits, tombstones]) {
     database.run(sql`
       UPDATE ${table} SET number = pulled.value
-      FROM json_each(${JSON.stringify(numbersById)}) AS pulled WHERE ${table.id} = pulled.key
+      FROM ${toJsonTable(numbersById)} AS pulled WHERE ${table.id} = pulled.key
     `);
   }
 }

@@ -69,11 +69,10 @@ export class SyncScheduler {
     const unsubscribeFunctions = [
       this.changes.subscribe(({ origin }) => origin === 'user' && this.handleUserChange()),
       appLifecycle.subscribeToForeground(() => void this.syncNow()),
-      network.subscribe(() => void this.syncNow()),
+      network.subscribe(() => this.handleNetworkChange()),
     ];
-    this.abortController = new AbortController();
     for (const task of Object.values(this.tasks)) task.enableTimers();
-    void this.syncNow();
+    this.restartTasks();
 
     return () => {
       for (const unsubscribe of unsubscribeFunctions) unsubscribe();
@@ -104,10 +103,20 @@ export class SyncScheduler {
       try {
         return await this.runAction(action);
       } finally {
-        this.abortController = new AbortController();
-        void this.syncNow();
+        this.restartTasks();
       }
     });
+  }
+
+  private restartTasks(): void {
+    if (this.abortController.signal.aborted) this.abortController = new AbortController();
+    void this.syncNow();
+  }
+
+  private handleNetworkChange(): void {
+    // A request on the lost connection would otherwise block its task until the timeout.
+    this.abortController.abort();
+    this.restartTasks();
   }
 
   private handleUserChange(): void {

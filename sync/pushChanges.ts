@@ -1,6 +1,7 @@
 import type { Database } from '@/database/database';
 import {
   completeEntries,
+  findQueuedIds,
   listPendingEntries,
   type OutboxEntry,
   type RecordType,
@@ -48,9 +49,13 @@ function storeResponse(
     if (rejection) refuseEntry(database, entry, rejection.code);
     else acceptedEntries.push(entry);
   }
+  completeEntries(database, acceptedEntries);
+
   // The response says nothing about the photo of an exhibit that was edited during the request.
-  const completedEntries = completeEntries(database, acceptedEntries);
-  reconcilePhotoUploads(database, getRecordIds(completedEntries, 'exhibit'), missingMediaIds);
+  const acceptedIds = getRecordIds(acceptedEntries, 'exhibit');
+  const editedIds = new Set(findQueuedIds(database, 'exhibit', acceptedIds));
+  const completedIds = acceptedIds.filter((id) => !editedIds.has(id));
+  reconcilePhotoUploads(database, completedIds, missingMediaIds);
 }
 
 async function pushBatch(session: Session, entries: OutboxEntry[]): Promise<void> {

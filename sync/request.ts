@@ -3,7 +3,7 @@ import { type AxiosRequestConfig, type AxiosResponse, isAxiosError } from 'axios
 import { httpClient } from '@/lib/httpClient';
 import type { Services } from '@/services/services';
 
-import { RequestError, toRequestError } from './requestError';
+import { type ErrorBody, RequestError, toRequestError } from './requestError';
 
 export interface Connection extends Pick<Services, 'apiUrl' | 'network'> {
   token?: string;
@@ -23,11 +23,7 @@ async function sendRequest<Body>(
   const response = await httpClient
     .request<Body>({ ...config, baseURL: apiUrl, headers, signal })
     .catch((error: unknown) => {
-      if (!isAxiosError<null>(error)) throw error;
-      // A request that loses its connection often ends as a timeout.
-      throw error.response || network.isOnline()
-        ? toRequestError(error)
-        : new RequestError('offline');
+      throw isAxiosError<ErrorBody>(error) ? toRequestError(error) : error;
     });
   if (!isExpectedResponse(response)) throw new RequestError('unreachable');
   return response.data;

@@ -4,6 +4,9 @@ import type { components } from '@/lib/api.generated';
 
 type ErrorResponse = components['schemas']['ErrorResponse'];
 
+/** The body of an error status, which may not be the server's. */
+export type ErrorBody = Partial<ErrorResponse> | null;
+
 /** The server's code, or the reason why there is no response from it. */
 export type RequestErrorCode =
   ErrorResponse['code'] | 'offline' | 'sign_in_needed' | 'cancelled' | 'timeout' | 'unreachable';
@@ -33,10 +36,7 @@ function getRetryAfterMs({ headers }: AxiosResponse): number {
 }
 
 /** A status without the server's code comes from a proxy or a captive portal, and means nothing. */
-export function toRequestError({
-  code,
-  response,
-}: AxiosError<Partial<ErrorResponse> | null>): RequestError {
+export function toRequestError({ code, response }: AxiosError<ErrorBody>): RequestError {
   if (code === AxiosError.ERR_CANCELED) return new RequestError('cancelled');
   if (code === AxiosError.ETIMEDOUT) return new RequestError('timeout');
   if (!response) return new RequestError('unreachable');

@@ -16,6 +16,7 @@ import {
   interceptRequests,
   recordRoutes,
   respondWithError,
+  restoreRequests,
 } from './support/interceptors';
 import { setUpTestServer } from './support/setUpTestServer';
 import { createLinkedDevices, syncInOrder } from './support/testDevice';
@@ -84,6 +85,20 @@ describe('acceptance check 8: Put on pedestal', () => {
 
     expect(getState()).toBe('pending');
     expect(device.findExhibit(id)?.photoFileName).toBe(`${photoId}.full.jpg`);
+  });
+
+  it('completes after the connection is lost during the request', async () => {
+    const { device, requestPedestal, getState } = pedestal;
+    const gate = holdResponses(CREATE_ROUTE);
+    requestPedestal();
+    await waitUntil(gate.isHolding);
+
+    device.network.setOnline(false);
+    restoreRequests();
+    device.network.setOnline(true);
+    await device.waitUntilIdle();
+
+    expect(getState()).toBe('ready');
   });
 
   it('completes on reconnect', async () => {

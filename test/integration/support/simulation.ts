@@ -57,11 +57,8 @@ export async function runSchedule(server: TestServer, seed: number) {
     (device, exhibitId) => device.editExhibit(exhibitId, { ...drawEdit(), ...drawEdit() }),
     (device, exhibitId, photoId) =>
       device.editExhibit(exhibitId, { photoRemoteId: drawBoolean(80) ? photoId : null }),
-    (device, exhibitId) => {
-      const review = device.findReview(exhibitId);
-      const isSkipped = review?.outcome === null && drawBoolean(50);
-      if (review) device.answerReview(exhibitId, isSkipped ? null : drawItem(REVIEW_ANSWERS));
-    },
+    (device, exhibitId) => device.answerReview(exhibitId, drawItem(REVIEW_ANSWERS)),
+    (device, exhibitId) => device.answerReview(exhibitId, 'skip'),
   ];
 
   async function changeMuseum(device: TestDevice) {
