@@ -6,6 +6,7 @@ import {
   erodeMask,
   getValue,
   invertMask,
+  multiplyPlanes,
   PIXEL_COUNT,
   sumPlane,
   thresholdPlane,
@@ -26,6 +27,7 @@ const MAX_WEIGHT = 1.5;
 // Color cannot overrule a model that is certain, and adds little: shadows resemble dark subjects.
 const MIN_EVIDENCE = -9;
 const MAX_EVIDENCE = 1;
+const MAX_CONFLICT_EVIDENCE = -3;
 
 function quantizeValue(channel: Plane, index: number): number {
   return Math.floor(getValue(channel, index) * (LEVEL_COUNT - 1) + 0.5);
@@ -87,4 +89,12 @@ export function applyColorEvidence(probabilities: Plane, channels: ColorPlanes):
   const estimate = updateProbabilities(probabilities, measureEvidence(colorBins, probabilities));
   // The second pass samples the subject's colors without the background that the first removed.
   return updateProbabilities(probabilities, measureEvidence(colorBins, estimate));
+}
+
+/** Returns the share of the mask whose color is clearly that of the background. */
+export function measureConflictShare(probabilities: Plane, channels: ColorPlanes): number {
+  const evidence = measureEvidence(quantizeColors(channels), probabilities);
+  const conflicts = invertMask(thresholdPlane(evidence, MAX_CONFLICT_EVIDENCE));
+  const mask = thresholdPlane(probabilities, CONFIDENT_PROBABILITY);
+  return sumPlane(multiplyPlanes(mask, conflicts)) / Math.max(1, sumPlane(mask));
 }

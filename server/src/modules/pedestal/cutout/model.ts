@@ -1,10 +1,9 @@
 import { fileURLToPath } from 'node:url';
 
+import { predictWithMirror } from './mirrorAveraging.js';
 import {
+  type ColorPlanes,
   createPlane,
-  getColumn,
-  getIndex,
-  getRow,
   getValue,
   PIXEL_COUNT,
   PLANE_SIZE,
@@ -19,7 +18,7 @@ const OUTPUT_NAME = '1959';
 
 export interface Model {
   /** Returns, for each pixel, the probability that it belongs to the subject. */
-  predictMask: (channels: Plane[]) => Promise<Plane>;
+  predictMask: (channels: ColorPlanes) => Promise<Plane>;
 }
 
 function normalizeChannels(channels: Plane[]): Float32Array {
@@ -31,12 +30,6 @@ function normalizeChannels(channels: Plane[]): Float32Array {
     input.set(normalized, channelIndex * PIXEL_COUNT);
   });
   return input;
-}
-
-function mirrorPlane(plane: Plane): Plane {
-  return createPlane((index) =>
-    getValue(plane, getIndex(PLANE_SIZE - 1 - getColumn(index), getRow(index))),
-  );
 }
 
 export async function loadModel(threadCount: number): Promise<Model> {
@@ -60,12 +53,5 @@ export async function loadModel(threadCount: number): Promise<Model> {
     return probabilities;
   }
 
-  // The model makes different mistakes on a mirrored photo, so the mean of both is more accurate.
-  async function predictMask(channels: Plane[]): Promise<Plane> {
-    const direct = await runInference(channels);
-    const mirrored = mirrorPlane(await runInference(channels.map(mirrorPlane)));
-    return createPlane((index) => (getValue(direct, index) + getValue(mirrored, index)) / 2);
-  }
-
-  return { predictMask };
+  return { predictMask: (channels) => predictWithMirror(runInference, channels) };
 }
