@@ -18,7 +18,7 @@ export function prepareDatabase(database: Database): void {
   }
 
   database.run(sql`PRAGMA foreign_keys = ON`);
-  // Android has no default directory for SQLite's temporary files, which large statements need.
+  // Keeps the statement journals of bulk writes off the disk, as Android's build does by default.
   database.run(sql`PRAGMA temp_store = MEMORY`);
   if (schemaVersion === MIGRATIONS.length) return;
 
