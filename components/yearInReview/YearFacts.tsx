@@ -63,7 +63,7 @@ export function YearFacts({
   isAmountIncluded,
   allowFontScaling = true,
 }: YearFactsProps): ReactNode {
-  const { t } = useTranslation(['yearInReview', 'common']);
+  const { t } = useTranslation(['yearInReview', 'common', 'patterns']);
   const { formatTotal } = useLocale();
   const isLargeText = useIsLargeText() && allowFontScaling;
   const { totalMinor, currencyCode, pricedCount, otherCurrencyCount } = summary.totalPaid;
@@ -72,7 +72,10 @@ export function YearFacts({
     { label: t('topReason'), value: t(`common:reasons.${summary.topReasonCode}`) },
     { label: t('topCategory'), value: t(`common:categories.${summary.topCategory}`) },
   ];
-  const amountFact = { label: t('oncePaid'), value: formatTotal(totalMinor, currencyCode) };
+  const amountFact = {
+    label: t('patterns:paid.title'),
+    value: formatTotal(totalMinor, currencyCode),
+  };
 
   function groupFacts(): Fact[][] {
     if (!isAmountIncluded || pricedCount === 0) return [topFacts];
@@ -99,7 +102,7 @@ export function YearFacts({
           allowFontScaling={allowFontScaling}
           className="-my-1 text-center"
         >
-          {t('otherCurrencies', { count: otherCurrencyCount })}
+          {t('patterns:paid.otherCurrencies', { count: otherCurrencyCount })}
         </Text>
       )}
       <View className={`h-px ${RULE_CLASSES}`} />

@@ -2,7 +2,7 @@ import type { Exhibit } from '@/domain/exhibits/exhibit';
 import type { ExhibitMedia } from '@/domain/exhibits/exhibitMedia';
 
 /** Bounds the inlined images, which the print engine holds in memory all at once. */
-export const MAX_ILLUSTRATED_EXHIBIT_COUNT = 630;
+const MAX_ILLUSTRATED_EXHIBIT_COUNT = 630;
 
 export interface IllustratedExhibit {
   exhibit: Exhibit;
