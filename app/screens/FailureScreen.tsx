@@ -3,9 +3,9 @@ import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { BellJarIllustration } from '@/components/artwork/BellJarIllustration';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { IconCircle } from '@/components/ui/IconCircle';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenBody } from '@/components/ui/ScreenBody';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
@@ -23,7 +23,7 @@ export function FailureScreen({ cause, onRetry }: FailureScreenProps): ReactNode
       <ScreenHeader title={t('appName')} />
       <ScreenBody>
         <EmptyState
-          illustration={<IconCircle icon={Landmark} />}
+          illustration={<BellJarIllustration icon={Landmark} />}
           title={t(`errors.${cause}Title`)}
           hint={t(`errors.${cause}Hint`)}
         >

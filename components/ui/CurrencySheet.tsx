@@ -37,7 +37,8 @@ function CurrencyForm({ currencyCode, onSelect }: CurrencyFormProps): ReactNode 
     <View className="gap-5">
       <View className="overflow-hidden rounded-input border border-borderStrong bg-surface px-3">
         <Picker
-          aria-label={t('fields.currency')}
+          // The native pickers do not read `aria-label`.
+          accessibilityLabel={t('fields.currency')}
           prompt={t('fields.currency')}
           selectedValue={selectedCode}
           onValueChange={(code) => setSelectedCode(code)}

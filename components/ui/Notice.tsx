@@ -9,7 +9,6 @@ import { Text } from './Text';
 const FILL_CLASSES = {
   muted: 'bg-surfaceMuted',
   surface: 'bg-surface',
-  success: 'bg-primaryMuted',
   error: 'bg-dangerMuted',
 };
 

@@ -63,7 +63,8 @@ export function Switch({
       >
         <GluestackSwitch
           accessible
-          aria-label={label}
+          // The native switch does not read `aria-label`.
+          accessibilityLabel={label}
           value={value}
           onValueChange={changeValue}
           trackColor={{ false: 'transparent', true: 'transparent' }}

@@ -1,4 +1,3 @@
-import { Picker } from '@react-native-picker/picker';
 import { act, fireEvent, render, screen, userEvent } from '@testing-library/react-native';
 import { useState } from 'react';
 import { Modal } from 'react-native';
@@ -90,6 +89,12 @@ describe('Chip', () => {
 });
 
 describe('Switch', () => {
+  it('passes its label to the native control', async () => {
+    await renderComponent(<Switch label="Keep adding" value onValueChange={jest.fn()} />);
+
+    expect(screen.getByRole('switch')).toHaveProp('accessibilityLabel', 'Keep adding');
+  });
+
   it('reports its new value', async () => {
     const onValueChange = jest.fn();
     await renderComponent(
@@ -174,10 +179,16 @@ describe('CurrencySheet', () => {
   it('reports the picked currency on Done', async () => {
     const onSelect = jest.fn();
     await renderComponent(
-      <CurrencySheet isOpen currencyCode="USD" onSelect={onSelect} onClose={jest.fn()} />,
+      <CurrencySheet
+        title="Display currency"
+        isOpen
+        currencyCode="USD"
+        onSelect={onSelect}
+        onClose={jest.fn()}
+      />,
     );
 
-    fireEvent(screen.UNSAFE_getByType(Picker), 'valueChange', 'KRW');
+    fireEvent(screen.getByLabelText('Currency'), 'valueChange', 'KRW');
     await user.press(screen.getByRole('button', { name: 'Done' }));
 
     expect(onSelect.mock.calls).toEqual([['KRW']]);
