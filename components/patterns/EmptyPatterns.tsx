@@ -1,9 +1,8 @@
-import { useNavigation } from '@react-navigation/native';
-import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { EmptyPatternsIllustration } from '@/components/artwork/EmptyPatternsIllustration';
+import { OpenCaptureButton } from '@/components/exhibit/OpenCaptureButton';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import type { Patterns } from '@/domain/patterns/patterns';
@@ -19,8 +18,7 @@ interface EmptyPatternsProps {
 }
 
 export function EmptyPatterns({ patterns, onSelectAllYears }: EmptyPatternsProps): ReactNode {
-  const { t } = useTranslation(['patterns', 'common']);
-  const navigation = useNavigation();
+  const { t } = useTranslation('patterns');
   const { year, exhibitCount, goodCalls } = patterns;
   const hint =
     year === undefined
@@ -31,11 +29,7 @@ export function EmptyPatterns({ patterns, onSelectAllYears }: EmptyPatternsProps
     <>
       <EmptyState illustration={<EmptyPatternsIllustration />} title={t('empty.title')} hint={hint}>
         {year === undefined ? (
-          <Button
-            label={t('common:actions.capture')}
-            icon={Plus}
-            onPress={() => navigation.navigate('Capture')}
-          />
+          <OpenCaptureButton />
         ) : (
           <Button label={t('empty.showAllYears')} variant="outline" onPress={onSelectAllYears} />
         )}

@@ -1,0 +1,90 @@
+import { and, desc, eq, ne, or, type SQL, sql } from 'drizzle-orm';
+
+import type { Database } from '@/database/database';
+import { exhibits } from '@/database/schema';
+import type { Category } from '@/domain/categories/category';
+import type { ReasonCode } from '@/domain/exhibits/exhibit';
+import { correctTypos } from '@/domain/search/correctTypos';
+import type { NameQuery } from '@/domain/search/nameQuery';
+import {
+  type CandidatesByTier,
+  rankCandidates,
+  type SearchCandidate,
+} from '@/domain/search/rankCandidates';
+import { buildGlobPatterns, type SearchTerm } from '@/domain/search/searchTerm';
+
+export const LATEST_FIRST = sql`${desc(exhibits.letGoAt)}, ${desc(exhibits.number)}`;
+
+type CandidateRow = [id: string, normalizedName: string, Category, ReasonCode];
+
+function toCandidate([id, normalizedName, category, reasonCode]: CandidateRow): SearchCandidate {
+  return { id, normalizedName, category, reasonCode };
+}
+
+function buildTermCondition(term: SearchTerm): SQL | undefined {
+  return or(
+    ...buildGlobPatterns(term).map((patterns) =>
+      and(...patterns.map((pattern) => sql`${exhibits.normalizedName} GLOB ${pattern}`)),
+    ),
+  );
+}
+
+/** Selects a superset of the exhibits that `rankCandidates` accepts. */
+function buildCandidateCondition(query: NameQuery): SQL | undefined {
+  const longestTerm = query.terms.reduce((longest, term) =>
+    term.token.length > longest.token.length ? term : longest,
+  );
+  const hasItemTerm = or(...query.itemTerms.map(buildTermCondition));
+  return or(
+    buildTermCondition(longestTerm),
+    and(
+      sql`instr(${query.normalizedText}, ${exhibits.normalizedName})`,
+      ne(exhibits.normalizedName, ''),
+    ),
+    hasItemTerm && and(eq(exhibits.category, query.category), hasItemTerm),
+  );
+}
+
+/** Latest first. */
+function listCandidates(database: Database, condition: SQL | undefined): SearchCandidate[] {
+  const { id, normalizedName, category, reasonCode } = exhibits;
+  const row = sql`json_array(${id}, ${normalizedName}, ${category}, ${reasonCode})`;
+  // One JSON value crosses into JavaScript faster than thousands of rows.
+  return database
+    .select({ json: sql<string>`json_group_array(${row} ORDER BY ${LATEST_FIRST})` })
+    .from(exhibits)
+    .where(condition)
+    .all()
+    .flatMap(({ json }) => (JSON.parse(json) as CandidateRow[]).map(toCandidate));
+}
+
+function listAllNames(database: Database): string[] {
+  return database
+    .select({ json: sql<string>`json_group_array(${exhibits.normalizedName})` })
+    .from(exhibits)
+    .all()
+    .flatMap(({ json }) => JSON.parse(json) as string[]);
+}
+
+function matchTerms(database: Database, query: NameQuery): CandidatesByTier {
+  return rankCandidates(listCandidates(database, buildCandidateCondition(query)), query);
+}
+
+/** Best first. Typos are corrected only when no name matches as typed. */
+export function findNameMatches(database: Database, query: NameQuery): CandidatesByTier {
+  if (query.normalizedText === '') return { similar: [], close: [] };
+  if (query.terms.length === 0) {
+    // Text without letters or digits, such as an emoji.
+    const containsText = sql`instr(${exhibits.normalizedName}, ${query.normalizedText})`;
+    return { similar: listCandidates(database, containsText), close: [] };
+  }
+
+  const matches = matchTerms(database, query);
+  if (matches.similar.length > 0 || matches.close.length > 0) return matches;
+
+  const correctedQuery = correctTypos(query, listAllNames(database));
+  if (correctedQuery === null) return matches;
+
+  const { similar, close } = matchTerms(database, correctedQuery);
+  return { similar: [], close: [...similar, ...close] };
+}

@@ -1,0 +1,97 @@
+import { fireEvent, screen, within } from '@testing-library/react-native';
+
+import { respondToReviews } from '@/repositories/reviewRepository';
+import { buildEditContext } from '@/test/support/factories';
+import { getCardNumbers, renderGallery } from '@/test/support/gallery';
+import { flushUpdates } from '@/test/support/renderApp';
+
+const BLENDER = {
+  name: 'Blender',
+  reasonCode: 'duplicate',
+  boughtAt: '2026-01-01',
+  lastUsedAt: '2026-01-13',
+  priceMinor: 5900,
+  priceCurrency: 'USD',
+};
+const STOCKPOT = { name: 'Stockpot', reasonCode: 'no_space' };
+
+async function typeSearchText(searchText) {
+  fireEvent.changeText(screen.getByRole('searchbox'), searchText);
+  await flushUpdates();
+}
+
+async function searchMuseum(inputs, searchText) {
+  const app = await renderGallery(inputs);
+  await app.pressControl('tab', 'Before you buy');
+  await typeSearchText(searchText);
+  return app;
+}
+
+it('acceptance check 9: "blender" lists the past Blender with its reason', async () => {
+  await searchMuseum([{ name: 'Blender', reasonCode: 'duplicate' }], 'blender');
+
+  const card = screen.getByRole('button', { name: /Blender, one of two/ });
+  expect(within(card).getByText('Duplicate')).toBeOnTheScreen();
+});
+
+it('shows the usage, price and review answer of a match', async () => {
+  const { services, exhibits } = await searchMuseum([BLENDER], '');
+  const update = { reviewIds: [exhibits[0].id], response: 'no_regret' };
+  respondToReviews(services.database, update, buildEditContext());
+
+  await typeSearchText('blen');
+
+  expect(screen.getByRole('button', { name: /Blender/ })).toHaveTextContent(
+    /Used for 12 days.*\$59\.00.*No regrets/,
+  );
+});
+
+it.each([
+  ['blender', 'You’ve let go of one like this before.', 'It was a duplicate, used for 12 days.'],
+  ['stockpots', 'You’ve let go of 2 like this before.', 'Most often, they left to make room.'],
+  ['blnder', 'Nothing by that name, but one comes close.', 'It was a duplicate, used for 12 days.'],
+  ['toaster', 'Nothing by that name, but something from Kitchen.', 'From Kitchen'],
+])('summarizes the result for "%s"', async (searchText, headline, detail) => {
+  await searchMuseum([BLENDER, STOCKPOT, STOCKPOT], searchText);
+
+  expect(screen.getByText(headline)).toBeOnTheScreen();
+  expect(screen.getByText(detail)).toBeOnTheScreen();
+});
+
+it('lists name matches before the rest of the category', async () => {
+  await searchMuseum([BLENDER, STOCKPOT, { name: 'Coat' }], 'blender');
+
+  expect(screen.getByRole('heading', { name: 'Also from Kitchen' })).toBeOnTheScreen();
+  expect(getCardNumbers()).toEqual([1, 2]);
+});
+
+it('opens the exhibit of a match', async () => {
+  const { pressControl } = await searchMuseum([BLENDER], 'blender');
+
+  await pressControl('button', /Blender/);
+
+  expect(screen.getByText('Untouched for 153 days')).toBeOnTheScreen();
+});
+
+it('offers the museum’s categories when nothing matches', async () => {
+  const { pressControl } = await searchMuseum([BLENDER, { name: 'Coat' }], 'telescope');
+  expect(screen.getByText('Nothing similar let go yet.')).toBeOnTheScreen();
+
+  await pressControl('button', 'Clothing');
+
+  expect(getCardNumbers()).toEqual([2]);
+});
+
+it('asks its question again when the text is cleared', async () => {
+  const { pressControl } = await searchMuseum([BLENDER], 'blender');
+
+  await pressControl('button', 'Clear');
+
+  expect(screen.getByText('What are you thinking of buying?')).toBeOnTheScreen();
+});
+
+it('offers Capture in an empty museum', async () => {
+  await searchMuseum([], 'blender');
+
+  expect(screen.getByRole('button', { name: 'Capture' })).toBeOnTheScreen();
+});
