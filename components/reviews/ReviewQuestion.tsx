@@ -7,8 +7,10 @@ import { ExhibitLabel } from '@/components/exhibit/ExhibitLabel';
 import { ExhibitNumber } from '@/components/exhibit/ExhibitNumber';
 import { Text } from '@/components/ui/Text';
 import type { Exhibit } from '@/domain/exhibits/exhibit';
+import type { Language } from '@/domain/locale/locale';
 import type { ReviewAnswer } from '@/domain/reviews/review';
 import { getReviewTiming } from '@/domain/reviews/reviewState';
+import { useLocale } from '@/hooks/useLocale';
 import { useToday } from '@/hooks/useToday';
 
 import { useShortDate } from './useShortDate';
@@ -18,6 +20,8 @@ const MIN_IMAGE_HEIGHT = 98;
 const IMAGE_ASPECT_RATIO = 6 / 7;
 // The text and buttons of the tallest prompt. On a short screen the image shrinks to fit them.
 const RESERVED_HEIGHT = 520;
+// A longer title needs two lines, and is split after the name instead of within the story.
+const MAX_INLINE_TITLE_LENGTHS: Record<Language, number> = { en: 22, es: 22, ja: 9, ko: 13 };
 
 interface ReviewQuestionProps {
   exhibit: Exhibit;
@@ -27,10 +31,12 @@ interface ReviewQuestionProps {
 export function ReviewQuestion({ exhibit, previousAnswer }: ReviewQuestionProps): ReactNode {
   const { t } = useTranslation(['reviews', 'common']);
   const formatShortDate = useShortDate();
+  const { language } = useLocale();
   const today = useToday();
   const availableHeight = useWindowDimensions().height - RESERVED_HEIGHT;
   const height = Math.max(MIN_IMAGE_HEIGHT, Math.min(availableHeight, MAX_IMAGE_HEIGHT));
   const width = height * IMAGE_ASPECT_RATIO;
+  const layout = exhibit.title.length > MAX_INLINE_TITLE_LENGTHS[language] ? 'stacked' : 'inline';
 
   return (
     <View className="items-center pb-6 pt-3">
@@ -48,7 +54,9 @@ export function ReviewQuestion({ exhibit, previousAnswer }: ReviewQuestionProps)
         <Trans
           t={t}
           i18nKey="prompt.question"
-          components={{ exhibit: <ExhibitLabel exhibit={exhibit} variant="headline" /> }}
+          components={{
+            exhibit: <ExhibitLabel exhibit={exhibit} layout={layout} variant="headline" />,
+          }}
         />
       </Text>
       <Text tone="textSecondary" className="text-center">
