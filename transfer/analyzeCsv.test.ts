@@ -163,6 +163,14 @@ describe('rows', () => {
     expect(refusedRows).toMatchObject([{ rowNumber: 4, ...expectedProblem }]);
   });
 
+  it('refuses a row that was copied with its UUID', async () => {
+    const line = 'Mug,2024-03-09,00000000-0000-4000-8000-000000000001\n';
+
+    const { refusedRows } = await analyzeCsvText(`Name,Let go,ID\n${line}${line}`);
+
+    expect(refusedRows).toMatchObject([{ rowNumber: 3, errorCode: 'repeatedId' }]);
+  });
+
   it('gives the chosen date to a row without one', async () => {
     const { exhibits } = await analyzeCsvText('Lamp\nMug', { defaultLetGoAt: '2025-01-01' });
 

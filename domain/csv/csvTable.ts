@@ -1,3 +1,7 @@
+import { cleanText } from '@/domain/text/cleanText';
+
+const MAX_DISPLAYED_LENGTH = 60;
+
 export interface CsvRow {
   /** As a spreadsheet shows it: from 1, counting empty rows and any title. */
   rowNumber: number;
@@ -28,5 +32,7 @@ export function getCell(cells: readonly string[], columnIndex: number | undefine
 
 /** Shortens a cell for display, since one can be as long as the file. */
 export function truncateCell(cell: string): string {
-  return cell.replace(/^(.{60}).+$/u, '$1…');
+  if (cell.length <= MAX_DISPLAYED_LENGTH) return cell;
+  // `cleanText` removes half of a surrogate pair that the cut leaves.
+  return `${cleanText(cell.slice(0, MAX_DISPLAYED_LENGTH))}…`;
 }
