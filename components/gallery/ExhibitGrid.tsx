@@ -1,7 +1,6 @@
 import { useScrollToTop } from '@react-navigation/native';
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import { type ReactElement, type ReactNode, useCallback, useEffect, useMemo, useRef } from 'react';
-import Animated from 'react-native-reanimated';
 
 import type { GalleryResult } from '@/domain/gallery/gallery';
 import { buildGridRows, type GridRow } from '@/domain/gallery/gridRows';
@@ -12,8 +11,6 @@ import { SyncRefreshControl } from './SyncRefreshControl';
 import { useEnteringExhibitId } from './useEnteringExhibitId';
 import { useGridLayout } from './useGridLayout';
 import { YearHeading } from './YearHeading';
-
-const AnimatedFlashList = Animated.createAnimatedComponent(FlashList<GridRow>);
 
 // Keeps the last row clear of the floating button and the home indicator.
 const BOTTOM_PADDING = 88;
@@ -66,7 +63,7 @@ export function ExhibitGrid({
   );
 
   return (
-    <AnimatedFlashList
+    <FlashList
       ref={listRef}
       data={rows}
       renderItem={renderRow}

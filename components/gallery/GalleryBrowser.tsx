@@ -1,6 +1,6 @@
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
-import { useAnimatedScrollHandler, useSharedValue } from 'react-native-reanimated';
+import { useSharedValue } from 'react-native-reanimated';
 
 import { QueryView } from '@/components/ui/QueryView';
 import type { ExhibitSelection } from '@/hooks/gallery/useExhibitSelection';
@@ -27,7 +27,6 @@ export function GalleryBrowser({ view, selection, exhibitYears }: GalleryBrowser
   const query = useGalleryExhibits(view.filter, view.newExhibitId);
   const [isFilterSheetOpen, setIsFilterSheetOpen] = useState(false);
   const scrollOffset = useSharedValue(0);
-  const handleScroll = useAnimatedScrollHandler((event) => scrollOffset.set(event.contentOffset.y));
   const isSearching = view.searchText !== null;
   const topInset = isSearching ? 0 : WORDMARK_HEIGHT;
 
@@ -64,7 +63,8 @@ export function GalleryBrowser({ view, selection, exhibitYears }: GalleryBrowser
                 />
               }
               onEndReached={query.loadNextPage}
-              onScroll={handleScroll}
+              // Not an animated handler: Reanimated 4.5 throws when it wraps a FlashList on a phone.
+              onScroll={(event) => scrollOffset.set(event.nativeEvent.contentOffset.y)}
             />
           )}
         </QueryView>
