@@ -29,8 +29,8 @@ const nodeConfig = {
       'babel-jest',
       {
         configFile: false,
-        presets: ['@babel/preset-typescript'],
-        plugins: ['@babel/plugin-transform-modules-commonjs'],
+        presets: [require.resolve('@babel/preset-typescript')],
+        plugins: [require.resolve('@babel/plugin-transform-modules-commonjs')],
       },
     ],
   },
