@@ -1,8 +1,9 @@
-import { and, desc, eq, ne, or, type SQL, sql } from 'drizzle-orm';
+import { and, eq, ne, or, type SQL, sql } from 'drizzle-orm';
 
 import type { Database } from '@/database/database';
 import { exhibits } from '@/database/schema';
 import type { Category } from '@/domain/categories/category';
+import type { CalendarDate } from '@/domain/dates/calendarDate';
 import type { ReasonCode } from '@/domain/exhibits/exhibit';
 import { correctTypos } from '@/domain/search/correctTypos';
 import type { NameQuery } from '@/domain/search/nameQuery';
@@ -11,14 +12,18 @@ import {
   rankCandidates,
   type SearchCandidate,
 } from '@/domain/search/rankCandidates';
-import { buildGlobPatterns, type SearchTerm } from '@/domain/search/searchTerm';
+import { buildGlobPatterns, isLatinWord, type SearchTerm } from '@/domain/search/searchTerm';
 
-export const LATEST_FIRST = sql`${desc(exhibits.letGoAt)}, ${desc(exhibits.number)}`;
+type CandidateRow = [string, number, string, Category, ReasonCode, CalendarDate];
 
-type CandidateRow = [id: string, normalizedName: string, Category, ReasonCode];
+function toCandidate(row: CandidateRow): SearchCandidate {
+  const [id, number, normalizedName, category, reasonCode, letGoAt] = row;
+  return { id, number, normalizedName, category, reasonCode, letGoAt };
+}
 
-function toCandidate([id, normalizedName, category, reasonCode]: CandidateRow): SearchCandidate {
-  return { id, normalizedName, category, reasonCode };
+function compareLatestFirst(left: SearchCandidate, right: SearchCandidate): number {
+  if (left.letGoAt === right.letGoAt) return right.number - left.number;
+  return left.letGoAt < right.letGoAt ? 1 : -1;
 }
 
 function buildTermCondition(term: SearchTerm): SQL | undefined {
@@ -34,6 +39,8 @@ function buildCandidateCondition(query: NameQuery): SQL | undefined {
   const longestTerm = query.terms.reduce((longest, term) =>
     term.token.length > longest.token.length ? term : longest,
   );
+  if (isLatinWord(query.normalizedText)) return buildTermCondition(longestTerm);
+
   const hasItemTerm = or(...query.itemTerms.map(buildTermCondition));
   return or(
     buildTermCondition(longestTerm),
@@ -47,15 +54,16 @@ function buildCandidateCondition(query: NameQuery): SQL | undefined {
 
 /** Latest first. */
 function listCandidates(database: Database, condition: SQL | undefined): SearchCandidate[] {
-  const { id, normalizedName, category, reasonCode } = exhibits;
-  const row = sql`json_array(${id}, ${normalizedName}, ${category}, ${reasonCode})`;
+  const { id, number, normalizedName, category, reasonCode, letGoAt } = exhibits;
+  const row = sql`json_array(${id}, ${number}, ${normalizedName}, ${category}, ${reasonCode}, ${letGoAt})`;
   // One JSON value crosses into JavaScript faster than thousands of rows.
   return database
-    .select({ json: sql<string>`json_group_array(${row} ORDER BY ${LATEST_FIRST})` })
+    .select({ json: sql<string>`json_group_array(${row})` })
     .from(exhibits)
     .where(condition)
     .all()
-    .flatMap(({ json }) => (JSON.parse(json) as CandidateRow[]).map(toCandidate));
+    .flatMap(({ json }) => (JSON.parse(json) as CandidateRow[]).map(toCandidate))
+    .sort(compareLatestFirst);
 }
 
 function listAllNames(database: Database): string[] {

@@ -82,11 +82,11 @@ function countGoodCalls(database: Database, year?: number): Proportion {
   const [goodCalls = { matchCount: 0, totalCount: 0 }] = database
     .select({
       matchCount: sql<number>`count(*) FILTER (WHERE ${eq(reviews.answer, 'no_regret')})`,
-      totalCount: count(reviews.answer),
+      totalCount: count(),
     })
     .from(exhibits)
     .innerJoin(reviews, eq(reviews.id, exhibits.id))
-    .where(isLetGoInYear(year))
+    .where(and(isLetGoInYear(year), isNotNull(reviews.answer)))
     .all();
   return goodCalls;
 }

@@ -168,6 +168,7 @@ describe('unrelated names', () => {
     ['black', 'Blanket'],
     ['red running shoes', 'Red lamp'],
     ['phone case', 'Pencil case'],
+    ['운동화', '동화'],
     ['バッグ', 'パック'],
     ['telescope', ''],
   ])('"%s" does not match "%s"', (searchText, name) => {

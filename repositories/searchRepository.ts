@@ -1,4 +1,4 @@
-import { and, eq, not } from 'drizzle-orm';
+import { and, desc, eq, not } from 'drizzle-orm';
 
 import { isOneOf } from '@/database/bulkStatements';
 import type { Database } from '@/database/database';
@@ -18,7 +18,7 @@ import {
 } from '@/domain/search/searchResult';
 
 import { findExhibits } from './exhibitRepository';
-import { findNameMatches, LATEST_FIRST } from './nameMatchRepository';
+import { findNameMatches } from './nameMatchRepository';
 import { findReviews } from './reviewRepository';
 
 const CATEGORY_MATCH_LIMIT = 5;
@@ -60,7 +60,7 @@ function findCategoryMatches(
     .select({ id: exhibits.id })
     .from(exhibits)
     .where(and(eq(exhibits.category, category), not(isOneOf(exhibits.id, excludedIds))))
-    .orderBy(LATEST_FIRST)
+    .orderBy(desc(exhibits.letGoAt), desc(exhibits.number))
     .limit(CATEGORY_MATCH_LIMIT + 1)
     .all();
   if (rows.length === 0) return null;

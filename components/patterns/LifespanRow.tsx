@@ -45,11 +45,13 @@ export function LifespanRow({ lifespan, maxDays, onPress }: LifespanRowProps): R
         <Icon icon={CATEGORY_ICONS[category]} size={18} color={foreground} />
       </View>
       <View className="flex-1 gap-1">
-        <View className="flex-row flex-wrap items-baseline gap-x-2">
-          <Text variant="cardTitle">{label}</Text>
-          <Text variant="footnote" tone="textSecondary" className="grow">
-            {t('lifespan.rowCoverage', { count: exhibitCount })}
-          </Text>
+        <View className="flex-row gap-2">
+          <View className="flex-1 flex-row flex-wrap items-baseline gap-x-2">
+            <Text variant="cardTitle">{label}</Text>
+            <Text variant="footnote" tone="textSecondary">
+              {t('lifespan.rowCoverage', { count: exhibitCount })}
+            </Text>
+          </View>
           <Text variant="cardTitle">{formatNumber(dayCount)}</Text>
         </View>
         <View className="justify-center" style={{ height: MARKER_SIZE }}>

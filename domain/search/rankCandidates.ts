@@ -31,9 +31,10 @@ function createRanker(query: NameQuery): (candidate: SearchCandidate) => Ranking
 
   return ({ normalizedName: name, category }) => {
     const scores = termPatterns.map((patterns) => scoreTerm(name, patterns));
+    const isSameCategory = category === query.category;
     const isNameInQuery =
       query.normalizedText.includes(name) &&
-      (scores.includes(SCORES.wholeWord) || UNSPACED_WORD_PATTERN.test(name));
+      (scores.includes(SCORES.wholeWord) || (isSameCategory && UNSPACED_WORD_PATTERN.test(name)));
     const score = scores.reduce(
       (sum, value) => sum + value,
       isNameInQuery ? SCORES.nameInQuery : 0,
@@ -42,8 +43,7 @@ function createRanker(query: NameQuery): (candidate: SearchCandidate) => Ranking
     if (minScore >= SCORES.wordStart) return { tier: 'similar', score };
 
     // The category keeps "phone case" from matching "Pencil case".
-    const isSameItem =
-      category === query.category && itemPatterns.some(({ wholeWord }) => wholeWord.test(name));
+    const isSameItem = isSameCategory && itemPatterns.some(({ wholeWord }) => wholeWord.test(name));
     return minScore > SCORES.none || isNameInQuery || isSameItem ? { tier: 'close', score } : null;
   };
 }

@@ -50,7 +50,7 @@ it.each([
   ['blender', 'You’ve let go of one like this before.', 'It was a duplicate, used for 12 days.'],
   ['stockpots', 'You’ve let go of 2 like this before.', 'Most often, they left to make room.'],
   ['blnder', 'Nothing by that name, but one comes close.', 'It was a duplicate, used for 12 days.'],
-  ['toaster', 'Nothing by that name, but something from Kitchen.', 'From Kitchen'],
+  ['toaster', 'Nothing by that name, but something related.', 'From Kitchen'],
 ])('summarizes the result for "%s"', async (searchText, headline, detail) => {
   await searchMuseum([BLENDER, STOCKPOT, STOCKPOT], searchText);
 
