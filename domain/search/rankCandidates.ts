@@ -7,7 +7,10 @@ import { buildTermPatterns, type TermPatterns } from './searchTerm';
 const SCORES = { none: 0, substring: 1, wordStart: 2, wholeWord: 3, nameInQuery: 1 };
 const UNSPACED_WORD_PATTERN = /^[々-힣]{2,}$/;
 
-export interface SearchCandidate extends Pick<Exhibit, 'id' | 'category' | 'reasonCode'> {
+export interface SearchCandidate extends Pick<
+  Exhibit,
+  'id' | 'number' | 'category' | 'reasonCode' | 'letGoAt'
+> {
   normalizedName: string;
 }
 
