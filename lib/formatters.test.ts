@@ -10,6 +10,10 @@ it.each([
   expect(createFormatters(localeTag).formatDate('2024-03-09')).toBe(expected);
 });
 
+it('formats a Gregorian year in a region with another default calendar', () => {
+  expect(createFormatters('th-TH').formatMonthAndYear('2024-03-09')).toBe('มี.ค. 2024');
+});
+
 it.each([
   ['es-ES', '12.500'],
   ['es-MX', '12,500'],

@@ -20,12 +20,10 @@ function createDateFormatter(
   localeTag: string,
   options: Intl.DateTimeFormatOptions,
 ): (date: CalendarDate) => string {
+  // Hermes on iOS passes the `calendar` option to NSCalendar, whose identifier is not "gregory".
+  const gregorianTag = `${localeTag}-u-ca-gregory`;
   // JavaScript parses `YYYY-MM-DD` as midnight UTC, so only UTC shows the same day everywhere.
-  const format = new Intl.DateTimeFormat(localeTag, {
-    ...options,
-    timeZone: 'UTC',
-    calendar: 'gregory',
-  });
+  const format = new Intl.DateTimeFormat(gregorianTag, { ...options, timeZone: 'UTC' });
   return (date) => format.format(new Date(date));
 }
 
