@@ -4,14 +4,26 @@ import DateTimePicker, {
 } from '@react-native-community/datetimepicker';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import type { ReactNode } from 'react';
-import { Platform, Pressable, Text, useColorScheme } from 'react-native';
+import { Platform, Pressable, Text, useColorScheme, type ViewStyle } from 'react-native';
 
-import { COLORS, type Colors } from '@/constants/theme';
+import { COLORS, type Colors, RADII } from '@/constants/theme';
 import { FONT_FAMILIES } from '@/constants/typography';
 import type { CalendarDate } from '@/domain/dates/calendarDate';
 import { reportError } from '@/lib/reportError';
 
 import type { DateInputProps, DatePicker } from '../datePicker';
+
+// Not classes: Tailwind does not scan this directory.
+const FIELD_STYLE: ViewStyle = {
+  minHeight: 56,
+  flexDirection: 'row',
+  alignItems: 'center',
+  gap: 12,
+  overflow: 'hidden',
+  paddingHorizontal: 16,
+  borderWidth: 1,
+  borderRadius: RADII.input,
+};
 
 interface PickerProps {
   mode: 'date';
@@ -59,13 +71,17 @@ function DialogDateInput(props: DateInputProps): ReactNode {
       aria-label={props.accessibilityLabel}
       aria-valuetext={props.valueText}
       android_ripple={{ color: colors.border }}
-      className="min-h-14 flex-row items-center gap-3 overflow-hidden rounded-input border border-borderStrong bg-surface px-4"
+      style={[FIELD_STYLE, { borderColor: colors.borderStrong, backgroundColor: colors.surface }]}
       onPress={() => DateTimePickerAndroid.open({ ...toPickerProps(props), onError: reportError })}
     >
       <CalendarDays size={20} strokeWidth={1.6} color={colors.emphasis} />
       <Text
-        className="flex-1"
-        style={{ color: colors.textPrimary, fontFamily: FONT_FAMILIES.regular, fontSize: 19 }}
+        style={{
+          flex: 1,
+          color: colors.textPrimary,
+          fontFamily: FONT_FAMILIES.regular,
+          fontSize: 19,
+        }}
       >
         {props.valueText}
       </Text>
