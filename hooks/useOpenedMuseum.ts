@@ -12,7 +12,7 @@ import { initializeSettings } from '@/repositories/settingsRepository';
 import type { Services } from '@/services/services';
 
 import type { Museum } from './useMuseum';
-import { MUSEUM_QUERY_KEY } from './useMuseumQuery';
+import { refreshMuseumQueries } from './useMuseumQuery';
 import { useServices } from './useServices';
 
 function openMuseum(services: Services, queryClient: QueryClient): Museum | null {
@@ -26,7 +26,7 @@ function openMuseum(services: Services, queryClient: QueryClient): Museum | null
     deleteUnusedImportPhotos(database, services.fileStore);
 
     const changes = createEmitter<MuseumChange>();
-    changes.subscribe(() => void queryClient.invalidateQueries({ queryKey: [MUSEUM_QUERY_KEY] }));
+    changes.subscribe(() => refreshMuseumQueries(queryClient));
     changes.subscribe(() => deleteObsoleteFiles(database, services.fileStore));
     return { database, changes };
   } catch (error) {

@@ -47,6 +47,18 @@ describe('Edit', () => {
     ]);
   });
 
+  it('reopens with the changes made since it was last open', async () => {
+    const { exhibitId, navigateTo, user } = await openEdit();
+    await pressControl('Close');
+    await user.longPress(screen.getByRole('button', { name: /^No\. 001/ }));
+    await pressControl('Reason');
+    await pressControl('Broken');
+
+    await navigateTo('EditExhibit', { exhibitId });
+
+    expect(screen.getByRole('radio', { name: 'Broken' })).toBeChecked();
+  });
+
   it('keeps a change that sync brought in meanwhile', async () => {
     const { exhibitId } = await openEdit();
     await enterText('Title', 'A gift');
