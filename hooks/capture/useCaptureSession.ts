@@ -9,6 +9,7 @@ import {
 } from '@/repositories/captureSessionRepository';
 
 import { useMuseum } from '../useMuseum';
+import { useMuseumChangeListener } from '../useMuseumChangeListener';
 import { useServices } from '../useServices';
 
 // Not a museum query: a keystroke must refresh no other screen.
@@ -20,6 +21,8 @@ export function useCaptureSession(): CaptureSession {
   // A refetch would resolve later, and could overwrite a newer session in the cache.
   const refreshOnMount = useEffectEvent(refreshSession);
   useEffect(() => refreshOnMount(), []);
+  // Erasing the museum also erases the session, and a form of the old revision could not be saved.
+  useMuseumChangeListener(refreshSession);
 
   return useQuery({ queryKey: SESSION_QUERY_KEY, queryFn: readSession, initialData: readSession })
     .data;

@@ -1,6 +1,6 @@
-import { useCallback, useEffect, useRef, useState } from 'react';
+import { useRef, useState } from 'react';
 
-import { useMuseum } from '../useMuseum';
+import { useMuseumChangeListener } from '../useMuseumChangeListener';
 
 interface DraftWriter {
   runWrite: (writeDraft: () => void) => void;
@@ -11,23 +11,18 @@ interface DraftWriter {
 
 /** Keeps a form usable when its draft cannot be stored, as on a full disk. */
 export function useDraftWriter(): DraftWriter {
-  const { changes } = useMuseum();
   const [hasWriteFailed, setHasWriteFailed] = useState(false);
   const hasWriteFailedRef = useRef(false);
 
-  const recordFailure = useCallback((hasFailed: boolean) => {
+  function recordFailure(hasFailed: boolean): void {
     hasWriteFailedRef.current = hasFailed;
     setHasWriteFailed(hasFailed);
-  }, []);
+  }
 
   // A successful save stores what the failed write could not.
-  useEffect(
-    () =>
-      changes.subscribe(({ origin }) => {
-        if (origin === 'user') recordFailure(false);
-      }),
-    [changes, recordFailure],
-  );
+  useMuseumChangeListener(({ origin }) => {
+    if (origin === 'user') recordFailure(false);
+  });
 
   return {
     runWrite(writeDraft) {

@@ -5,6 +5,7 @@ import type { ExhibitFilter } from '@/domain/exhibits/exhibitFilter';
 import { listGalleryExhibitIds } from '@/repositories/galleryRepository';
 
 import { useMuseum } from '../useMuseum';
+import { useMuseumChangeListener } from '../useMuseumChangeListener';
 
 export interface ExhibitSelection {
   selectedIds: ReadonlySet<string>;
@@ -14,14 +15,24 @@ export interface ExhibitSelection {
   clearSelection: () => void;
 }
 
-/** A new `filter` clears the selection, so that no action applies to exhibits out of view. */
+/**
+ * No action applies to exhibits out of view: a new `filter` clears the selection, and an exhibit
+ * leaves it when it is deleted or stops matching.
+ */
 export function useExhibitSelection(filter: ExhibitFilter): ExhibitSelection {
+  const { database } = useMuseum();
   const [selectedIds, setSelectedIds] = useState<ReadonlySet<string>>(new Set());
   const [selectionFilter, setSelectionFilter] = useState(filter);
   if (selectionFilter !== filter) {
     setSelectionFilter(filter);
     setSelectedIds(new Set());
   }
+
+  useMuseumChangeListener(() => {
+    if (selectedIds.size === 0) return;
+    const matchingIds = listGalleryExhibitIds(database, filter).filter((id) => selectedIds.has(id));
+    if (matchingIds.length < selectedIds.size) setSelectedIds(new Set(matchingIds));
+  });
 
   const toggleExhibit = useCallback((exhibitId: string) => {
     setSelectedIds((previousIds) => {

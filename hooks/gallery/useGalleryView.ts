@@ -3,7 +3,10 @@ import { useMemo, useState } from 'react';
 import { getYear } from '@/domain/dates/calendarDate';
 import type { ExhibitFilter } from '@/domain/exhibits/exhibitFilter';
 import type { Facets } from '@/domain/gallery/gallery';
+import { listYearCounts } from '@/repositories/exhibitRepository';
 
+import { useMuseum } from '../useMuseum';
+import { useMuseumChangeListener } from '../useMuseumChangeListener';
 import { useToday } from '../useToday';
 import { useNewExhibitListener } from './useNewExhibitListener';
 
@@ -28,12 +31,23 @@ export interface GalleryView extends ViewState {
 }
 
 export function useGalleryView(): GalleryView {
+  const { database } = useMuseum();
   const currentYear = getYear(useToday());
   const [state, setState] = useState(INITIAL_STATE);
   const { year = currentYear, facets, searchText } = state;
 
+  // Storing the current year would keep the Gallery on it after New Year.
+  function createYearState(nextYear: number): ViewState {
+    return { ...INITIAL_STATE, year: nextYear === currentYear ? undefined : nextYear };
+  }
+
   useNewExhibitListener(({ id, letGoAt }) => {
-    setState({ ...INITIAL_STATE, year: getYear(letGoAt), newExhibitId: id });
+    setState({ ...createYearState(getYear(letGoAt)), newExhibitId: id });
+  });
+
+  // The search and filters of an erased museum would hide the exhibits of the next one.
+  useMuseumChangeListener(() => {
+    if (listYearCounts(database).length === 0) setState(INITIAL_STATE);
   });
 
   // A search covers all years.
@@ -50,6 +64,6 @@ export function useGalleryView(): GalleryView {
     filter,
     updateView: (changes) => setState((previousState) => ({ ...previousState, ...changes })),
     showYear: (nextYear) =>
-      setState(({ newExhibitId }) => ({ ...INITIAL_STATE, year: nextYear, newExhibitId })),
+      setState(({ newExhibitId }) => ({ ...createYearState(nextYear), newExhibitId })),
   };
 }

@@ -5,6 +5,8 @@ import { findExhibit, storeExhibits } from '@/repositories/exhibitRepository';
 import { findPedestalRequest } from '@/repositories/pedestalRepository';
 
 import { getCardNumbers, renderGallery } from '../support/gallery';
+import { buildPullResponse, mockApi } from '../support/mockApi';
+import { emitDeviceEvent } from '../support/reviews';
 
 async function renderSelection(inputs) {
   const app = await renderGallery(inputs);
@@ -26,6 +28,18 @@ it('selects a card through its accessibility action', async () => {
   });
 
   expect(screen.getByText('1 selected')).toBeVisible();
+});
+
+it('drops an exhibit that another device deletes', async () => {
+  const { services, exhibits, pressControl } = await renderSelection();
+  await pressControl('button', 'Select all');
+  const { id, number, createdAt } = exhibits[0];
+  const data = buildPullResponse({ exhibits: [{ id, number, createdAt, deletedAt: createdAt }] });
+  mockApi({ 'GET /sync': { status: 200, data } });
+
+  await emitDeviceEvent(() => services.network.setOnline(true));
+
+  expect(screen.getByText('2 selected')).toBeVisible();
 });
 
 it('includes pages that are not loaded in Select all', async () => {
