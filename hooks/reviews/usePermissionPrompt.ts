@@ -1,13 +1,16 @@
-import { useNavigation } from '@react-navigation/native';
-import { useCallback, useState, useSyncExternalStore } from 'react';
+import { getFocusedRouteNameFromRoute, useNavigation } from '@react-navigation/native';
+import { useCallback, useSyncExternalStore } from 'react';
 
 import { reportError } from '@/lib/reportError';
-import { permissionPromptState } from '@/repositories/permissionPromptRepository';
+import {
+  completePermissionPrompt,
+  isPermissionPromptNeeded,
+} from '@/repositories/permissionPromptRepository';
 
-import { useNewExhibitListener } from '../gallery/useNewExhibitListener';
-import { useMuseum } from '../useMuseum';
-import { useSettings } from '../useSettings';
+import { useMuseumMutation } from '../useMuseumMutation';
+import { useMuseumQuery } from '../useMuseumQuery';
 import { useNotificationPermission } from './useNotificationPermission';
+import { useReviewTime } from './useReviewTime';
 
 interface PermissionPrompt {
   isPromptDue: boolean;
@@ -15,38 +18,32 @@ interface PermissionPrompt {
 }
 
 // `useNavigationState` requires a navigator above the caller, and effects have only the container.
-function useTopRouteName(): string | undefined {
+function useIsGalleryFocused(): boolean {
   const navigation = useNavigation();
   return useSyncExternalStore(
     useCallback((listener) => navigation.addListener('state', listener), [navigation]),
-    () => navigation.getState()?.routes.at(-1)?.name,
+    () => {
+      const topRoute = navigation.getState()?.routes.at(-1);
+      if (topRoute?.name !== 'Tabs') return false;
+      return (getFocusedRouteNameFromRoute(topRoute) ?? 'Gallery') === 'Gallery';
+    },
   );
 }
 
-/** The prompt is due after the first save in Capture, whenever no screen covers the tabs. */
+/** The prompt is due in the Gallery after the first save, import or restore that needs a reminder. */
 export function usePermissionPrompt(): PermissionPrompt {
-  const { database } = useMuseum();
-  const topRouteName = useTopRouteName();
-  const permission = useNotificationPermission();
-  const { data: settings } = useSettings();
-  const [status, setStatus] = useState(() => permissionPromptState.read(database));
+  const isGalleryFocused = useIsGalleryFocused();
+  const isUndetermined = useNotificationPermission() === 'undetermined';
+  const time = useReviewTime();
+  const { data: isNeeded = false } = useMuseumQuery(
+    ['permissionPrompt', isUndetermined, time],
+    (database) => isUndetermined && isPermissionPromptNeeded(database, time),
+  );
+  const completion = useMuseumMutation(completePermissionPrompt);
 
-  function saveStatus(nextStatus: NonNullable<typeof status>): void {
-    setStatus(nextStatus);
-    try {
-      permissionPromptState.write(database, nextStatus);
-    } catch (error) {
-      reportError(error);
-    }
-  }
-
-  useNewExhibitListener(() => {
-    if (status === null && topRouteName === 'Capture') saveStatus('pending');
-  });
-
-  const isPermissionNeeded = permission === 'undetermined' && settings?.notificationsOn === true;
   return {
-    isPromptDue: isPermissionNeeded && status === 'pending' && topRouteName === 'Tabs',
-    completePrompt: () => saveStatus('completed'),
+    // The prompt must close even when its completion cannot be stored.
+    isPromptDue: isNeeded && isGalleryFocused && !completion.isError,
+    completePrompt: () => completion.mutate(undefined, { onError: reportError }),
   };
 }
