@@ -81,7 +81,9 @@ export async function loadSampleMuseum(
     const id = services.crypto.createUuid();
 
     addExhibits(database, [{ id, input }], { ...context, today: input.letGoAt });
-    if (item.isOnPedestal) requestPedestals(database, { exhibitIds: [id] });
+    if (item.isOnPedestal) {
+      requestPedestals(database, { exhibitIds: [id], region: item.pedestalRegion });
+    }
 
     const response = getSampleResponse(item);
     if (response) respondToReviews(database, { reviewIds: [id], response }, context);

@@ -1,4 +1,5 @@
 import type { DisposalMethod, ReasonCode } from '@/domain/exhibits/exhibit';
+import type { PhotoRegion } from '@/domain/pedestals/pedestal';
 
 import type { SamplePhotoName } from './samplePhotos';
 
@@ -12,6 +13,7 @@ export interface SampleItem {
   left?: DisposalMethod;
   photo?: SamplePhotoName;
   isOnPedestal?: boolean;
+  pedestalRegion?: PhotoRegion;
 }
 
 // prettier-ignore
@@ -45,7 +47,7 @@ export const SAMPLE_ITEMS: SampleItem[] = [
   { names: ['Phone charger', 'Cargador', '充電器', '충전기'], reasonCode: 'duplicate', daysAgo: [70], left: 'recycled' },
   { names: ['Wool scarf', 'Bufanda de lana', 'ウールのマフラー', '울 목도리'], reasonCode: 'never_used', daysAgo: [55, 420], dollars: 32, left: 'donated' },
   { names: ['Scented candle', 'Vela aromática', 'アロマキャンドル', '향초'], reasonCode: 'never_used', daysAgo: [42] },
-  { names: ['Blender', 'Batidora', 'ミキサー', '믹서기'], reasonCode: 'duplicate', daysAgo: [31, 400, 388], dollars: 59, left: 'given_away', photo: 'blender', isOnPedestal: true },
+  { names: ['Blender', 'Batidora', 'ミキサー', '믹서기'], reasonCode: 'duplicate', daysAgo: [31, 400, 388], dollars: 59, left: 'given_away', photo: 'blender', isOnPedestal: true, pedestalRegion: { x: 0.28, y: 0.12, width: 0.48, height: 0.8 } },
   { names: ['Jigsaw', 'Rompecabezas', 'ジグソーパズル', '직소 퍼즐'], reasonCode: 'no_space', daysAgo: [20, 380, 366], dollars: 22, left: 'donated' },
   { names: ['Fountain pen', 'Pluma estilográfica', '万年筆', '만년필'], reasonCode: 'never_used', daysAgo: [12, 700], dollars: 45 },
   { names: ['Sneakers', 'Zapatillas', 'スニーカー', '운동화'], reasonCode: 'outgrown', daysAgo: [7, 900, 340], dollars: 85, left: 'donated', photo: 'sneaker', isOnPedestal: true },
