@@ -47,6 +47,20 @@ describe('generated values', () => {
     );
   });
 
+  it('stay as another app version made them when only the note changes', () => {
+    const storedValues = { category: 'decor', title: 'Wool sweater, unused' } as const;
+
+    expect(
+      editExhibit({ ...sweater, ...storedValues }, { reasonText: 'A gift' }, context),
+    ).toMatchObject(storedValues);
+  });
+
+  it('give way to a chosen category that equals the inferred one', () => {
+    const exhibit = { ...sweater, category: 'decor' } as const;
+
+    expect(editExhibit(exhibit, { editedCategory: 'clothing' }, context).category).toBe('clothing');
+  });
+
   it('make a file digital', () => {
     expect(editExhibit(sweater, { kind: 'file' }, context).category).toBe('digital');
   });

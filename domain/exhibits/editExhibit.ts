@@ -4,8 +4,15 @@ import { getNextEditedAt } from '@/domain/edits/editedAt';
 
 import { type Exhibit, type ExhibitFields, FIELD_GROUPS, type FieldGroup } from './exhibit';
 import { getNewPhotoState } from './exhibitFiles';
-import { type ExhibitInput, toExhibitFields, toExhibitInput } from './exhibitInput';
-import type { TitlePhrases } from './title';
+import {
+  type ExhibitInput,
+  resolveCategory,
+  toExhibitFields,
+  toExhibitInput,
+} from './exhibitInput';
+import { generateTitle, type TitlePhrases } from './title';
+
+const CATEGORY_SOURCES = ['name', 'kind', 'editedCategory'] as const;
 
 function isGeneratedGroup(group: FieldGroup, fields: ExhibitFields): boolean {
   return (
@@ -14,16 +21,22 @@ function isGeneratedGroup(group: FieldGroup, fields: ExhibitFields): boolean {
   );
 }
 
+/** An unrelated edit keeps what was generated in another language or by another app version. */
 function applyChanges(
   exhibit: Exhibit,
   changes: Partial<ExhibitInput>,
   phrases: TitlePhrases,
 ): ExhibitFields {
-  const input = toExhibitInput(exhibit);
-  const fields = toExhibitFields({ ...input, ...changes }, phrases);
-  // An unrelated edit must not translate a title that was generated in another language.
-  const isTitleAffected = fields.title !== toExhibitFields(input, phrases).title;
-  return isTitleAffected ? fields : { ...fields, title: exhibit.title };
+  const previousInput = toExhibitInput(exhibit);
+  const input = { ...previousInput, ...changes };
+  const isCategoryKept = CATEGORY_SOURCES.every((field) => input[field] === previousInput[field]);
+  const category = isCategoryKept ? exhibit.category : resolveCategory(input);
+  const fields = toExhibitFields(input, phrases, category);
+  const isTitleKept =
+    !exhibit.isTitleEdited &&
+    !fields.isTitleEdited &&
+    fields.title === generateTitle(exhibit, phrases);
+  return isTitleKept ? { ...fields, title: exhibit.title } : fields;
 }
 
 /**

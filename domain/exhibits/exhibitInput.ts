@@ -20,9 +20,12 @@ export function resolveCategory(
   return input.editedCategory ?? (input.kind === 'file' ? 'digital' : inferCategory(input.name));
 }
 
-export function toExhibitFields(input: ExhibitInput, phrases: TitlePhrases): ExhibitFields {
+export function toExhibitFields(
+  input: ExhibitInput,
+  phrases: TitlePhrases,
+  category = resolveCategory(input),
+): ExhibitFields {
   const { editedTitle, editedCategory, ...statedFields } = input;
-  const category = resolveCategory(input);
   return {
     ...statedFields,
     category,
