@@ -28,7 +28,7 @@ describe('generateTitle', () => {
   it.each([
     ['es', 'Botas', 'Botas, sin estrenar'],
     ['ja', 'セーター', 'セーター、一度も身につけずに'],
-    ['ko', '스웨터', '스웨터, 한 번도 착용하지 않은 채'],
+    ['ko', '스웨터', '스웨터, 착용 한 번 없이'],
   ])('uses the wording and punctuation of %s', (language, name, expected) => {
     expect(generateTitle(buildExhibit({ name }), CATALOGUES[language].titles)).toBe(expected);
   });
