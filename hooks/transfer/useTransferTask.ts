@@ -1,8 +1,10 @@
 import { useEffect, useRef, useState } from 'react';
 
-import type { TransferProgress } from '@/domain/transfer/progress';
+import { throttleProgress, type TransferProgress } from '@/domain/transfer/progress';
 import type { TransferFailure } from '@/domain/transfer/transferError';
 import type { TransferTask } from '@/transfer/transferTask';
+
+import { useServices } from '../useServices';
 
 /** What a screen shows of an export, of reading a file, or of an import. */
 export interface TransferState<Result> {
@@ -19,6 +21,7 @@ interface TaskControls extends Pick<TransferState<unknown>, 'progress' | 'cancel
 
 /** Starting another task, or leaving the screen, cancels the running one. */
 export function useTransferTask(): TaskControls {
+  const { clock } = useServices();
   const [progress, setProgress] = useState<TransferProgress | null>(null);
   const controllerRef = useRef<AbortController | null>(null);
   useEffect(() => () => controllerRef.current?.abort(), []);
@@ -31,7 +34,10 @@ export function useTransferTask(): TaskControls {
     cancelTask();
     controllerRef.current = new AbortController();
     setProgress(null);
-    return { signal: controllerRef.current.signal, onProgress: setProgress };
+    return {
+      signal: controllerRef.current.signal,
+      onProgress: throttleProgress(setProgress, clock.getNowMs),
+    };
   }
 
   return { progress, startTask, cancelTask };
