@@ -2,7 +2,7 @@ import { revalidateLogic, useForm, useSelector } from '@tanstack/react-form';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { type Draft, DRAFT_FIELDS, type DraftField } from '@/domain/capture/draft';
+import { areDraftsEqual, type Draft, DRAFT_FIELDS, type DraftField } from '@/domain/capture/draft';
 import {
   createInputSchema,
   type DraftContext,
@@ -32,6 +32,8 @@ export interface DraftFormOptions {
 export interface DraftForm {
   draft: Draft;
   resolvedDraft: ResolvedDraft;
+  /** Whether `draft` still equals `initialDraft`. */
+  isPristine: boolean;
   /** There are no errors before the first attempt to save. */
   getError: (field: DraftField) => string | undefined;
   setField: <Field extends DraftField>(field: Field, value: Draft[Field]) => void;
@@ -76,6 +78,7 @@ export function useDraftForm({
   return {
     draft,
     resolvedDraft: resolveDraft(draft, draftContext),
+    isPristine: areDraftsEqual(draft, defaultValues),
     getError: (field) => issuesByField?.[field]?.[0]?.message,
     setField(field: DraftField, value: Draft[DraftField]) {
       form.setFieldValue(field, value);

@@ -2,6 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { sql } from 'drizzle-orm';
 import { Linking, TextInput } from 'react-native';
 
+import { doubleTapButton } from '../support/doubleTap';
 import {
   enterText,
   fillForm,
@@ -62,6 +63,16 @@ describe('saving', () => {
     await pressControl('Close');
 
     expect(screen.getAllByText(/^No\. 00[123]$/)).toHaveLength(3);
+  });
+
+  it('shows no error on the next form after a double tap under Keep adding', async () => {
+    await openCapture(services);
+    await enableKeepAdding();
+    await fillForm('Mug');
+
+    await doubleTapButton('Save');
+
+    expect(screen.queryByText('Add a photo or a name')).toBeNull();
   });
 
   it('starts the next name in a new, focused input under Keep adding', async () => {

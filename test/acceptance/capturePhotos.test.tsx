@@ -1,5 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 
+import { doubleTapButton } from '../support/doubleTap';
 import {
   buildSharedPhoto,
   choosePhotoSource,
@@ -112,6 +113,14 @@ describe('many photos', () => {
     await renderApp(services);
 
     expect(screen.getByText('3 of 4')).toBeOnTheScreen();
+  });
+
+  it('skips one photo for a double tap', async () => {
+    await pickPhotos(createPhotoUris(3));
+
+    await doubleTapButton('Skip');
+
+    expect(screen.getByText('2 of 3')).toBeOnTheScreen();
   });
 
   it('saves the first photo while the others are being prepared', async () => {

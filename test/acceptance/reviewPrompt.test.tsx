@@ -3,6 +3,7 @@ import { sql } from 'drizzle-orm';
 
 import { findReview, respondToReviews } from '@/repositories/reviewRepository';
 
+import { doubleTapButton } from '../support/doubleTap';
 import { buildSharedPhoto, fillForm, pressControl, shareFiles } from '../support/exhibitForm';
 import { addTestExhibit, buildEditContext } from '../support/factories';
 import { createTestServices, flushUpdates, renderApp } from '../support/renderApp';
@@ -45,6 +46,15 @@ describe('the queue', () => {
     const answers = reviewIds.map((id) => findReview(services.database, id)?.answer);
     expect(answers).toEqual(['some_regret', null, ...Array(58).fill('no_regret')]);
     expect(screen.getByText('58 good calls noted')).toBeOnTheScreen();
+  });
+
+  it('answers one review for a double tap', async () => {
+    const [reviewId] = ['Lamp', 'Mug', 'Vase'].map((name) => addReview(name));
+    await launchFromNotification(reviewId);
+
+    await doubleTapButton('Some regret');
+
+    expect(screen.getByText('2 of 3')).toBeOnTheScreen();
   });
 
   it('shows markup in a name as text', async () => {
