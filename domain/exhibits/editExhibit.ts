@@ -10,7 +10,7 @@ import {
   toExhibitFields,
   toExhibitInput,
 } from './exhibitInput';
-import { generateTitle, type TitlePhrases } from './title';
+import { regenerateTitle, type TitlePhrases } from './title';
 
 const CATEGORY_SOURCES = ['name', 'kind', 'editedCategory'] as const;
 
@@ -32,11 +32,7 @@ function applyChanges(
   const isCategoryKept = CATEGORY_SOURCES.every((field) => input[field] === previousInput[field]);
   const category = isCategoryKept ? exhibit.category : resolveCategory(input);
   const fields = toExhibitFields(input, phrases, category);
-  const isTitleKept =
-    !exhibit.isTitleEdited &&
-    !fields.isTitleEdited &&
-    fields.title === generateTitle(exhibit, phrases);
-  return isTitleKept ? { ...fields, title: exhibit.title } : fields;
+  return { ...fields, title: input.editedTitle ?? regenerateTitle(fields, phrases, exhibit) };
 }
 
 /**

@@ -38,6 +38,17 @@ export function generateTitle(source: TitleSource, phrases: TitlePhrases): strin
   return `${source.name || phrases.untitled}${phrases.separator}${getReasonPhrase(source, phrases)}`;
 }
 
+/** Keeps the title of `previous`, which may be in another language, while it says the same. */
+export function regenerateTitle(
+  source: TitleSource,
+  phrases: TitlePhrases,
+  previous?: ExhibitFields,
+): string {
+  const title = generateTitle(source, phrases);
+  if (!previous || previous.isTitleEdited) return title;
+  return title === generateTitle(previous, phrases) ? previous.title : title;
+}
+
 /** A title is `heading + story`; the story keeps its leading space. */
 export interface TitleParts {
   heading: string;
