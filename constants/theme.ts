@@ -49,7 +49,7 @@ const DARK_COLORS: Colors = {
   pedestalBackground: '#22281D',
   onPedestal: '#F6EEDC',
   onPedestalSecondary: '#D6C49E',
-  scrim: '#1E171099',
+  scrim: '#000000A6',
   pedestalControl: '#F6EEDC1F',
   transparent: '#00000000',
 };

@@ -25,14 +25,17 @@ export const TYPE_STYLES = {
   label: { face: 'smallCaps', fontSize: 14, lineHeight: 18, letterSpacing: 0.7, cjkFontSize: 13 },
   tab: { face: 'smallCaps', fontSize: 13, lineHeight: 18, cjkFontSize: 11 },
   statistic: { face: 'regular', fontSize: 40, lineHeight: 44, cjkFontSize: 32 },
-  headline: { face: 'regular', fontSize: 28, lineHeight: 32, cjkFontSize: 23 },
+  headline: { face: 'regular', fontSize: 28, lineHeight: 34, cjkFontSize: 23 },
   subtitle: { face: 'regular', fontSize: 21, lineHeight: 26, cjkFontSize: 18 },
   input: { face: 'regular', fontSize: 19, lineHeight: 23, cjkFontSize: 17 },
   body: { face: 'regular', fontSize: 17, lineHeight: 23, cjkFontSize: 15 },
-  cardTitle: { face: 'regular', fontSize: 17, lineHeight: 20, cjkFontSize: 14 },
+  cardTitle: { face: 'regular', fontSize: 17, lineHeight: 21, cjkFontSize: 14 },
   chip: { face: 'regular', fontSize: 16, lineHeight: 20, cjkFontSize: 14 },
   caption: { face: 'regular', fontSize: 15, lineHeight: 19, cjkFontSize: 13 },
   footnote: { face: 'regular', fontSize: 14, lineHeight: 18, cjkFontSize: 12 },
 } as const satisfies Record<string, TypeStyle>;
 
 export type TextVariant = keyof typeof TYPE_STYLES;
+
+/** Above this, columns are stacked, and what has to stay in one row stops growing. */
+export const MAX_COMPACT_FONT_SCALE = 1.3;

@@ -1,6 +1,8 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactNode } from 'react';
+import { useReducedMotion } from 'react-native-reanimated';
 
+import { DURATIONS_MS } from '@/constants/theme';
 import type { RootStackParamList } from '@/lib/routes';
 
 import { AdjustPedestalScreen } from '../screens/AdjustPedestalScreen';
@@ -17,32 +19,38 @@ import { ReviewPromptScreen } from '../screens/ReviewPromptScreen';
 import { YearInReviewScreen } from '../screens/YearInReviewScreen';
 import { TabNavigator } from './TabNavigator';
 
+// With Metro's inline requires, `getComponent` defers a screen's modules until it is opened.
 const Stack = createNativeStackNavigator<RootStackParamList>();
+const REDUCED_MOTION_OPTIONS = { animation: 'fade', animationDuration: DURATIONS_MS.fade } as const;
 
 export function RootStack(): ReactNode {
+  const motionOptions = useReducedMotion() ? REDUCED_MOTION_OPTIONS : {};
+
   // Without an explicit presentation, a screen pushed over the review prompt is a native modal.
   return (
-    <Stack.Navigator screenOptions={{ headerShown: false, presentation: 'card' }}>
-      <Stack.Screen name="Tabs" component={TabNavigator} />
-      <Stack.Screen name="ExhibitDetail" component={ExhibitDetailScreen} />
-      <Stack.Screen name="ExhibitList" component={ExhibitListScreen} />
-      <Stack.Screen name="RecoveryCode" component={RecoveryCodeScreen} />
-      <Stack.Screen name="RestoreMuseum" component={RestoreMuseumScreen} />
-      <Stack.Screen name="ExportMuseum" component={ExportMuseumScreen} />
-      <Stack.Screen name="ImportMuseum" component={ImportMuseumScreen} />
+    <Stack.Navigator screenOptions={{ headerShown: false, presentation: 'card', ...motionOptions }}>
+      <Stack.Screen name="Tabs" getComponent={() => TabNavigator} />
+      <Stack.Screen name="ExhibitDetail" getComponent={() => ExhibitDetailScreen} />
+      <Stack.Screen name="ExhibitList" getComponent={() => ExhibitListScreen} />
+      <Stack.Screen name="RecoveryCode" getComponent={() => RecoveryCodeScreen} />
+      <Stack.Screen name="RestoreMuseum" getComponent={() => RestoreMuseumScreen} />
+      <Stack.Screen name="ExportMuseum" getComponent={() => ExportMuseumScreen} />
+      <Stack.Screen name="ImportMuseum" getComponent={() => ImportMuseumScreen} />
       {/* Cards that move like modals: a native iOS modal would cover toasts and sheets. */}
-      <Stack.Group screenOptions={{ animation: 'slide_from_bottom', gestureEnabled: false }}>
-        <Stack.Screen name="Capture" component={CaptureScreen} />
-        <Stack.Screen name="EditExhibit" component={EditExhibitScreen} />
-        <Stack.Screen name="YearInReview" component={YearInReviewScreen} />
+      <Stack.Group
+        screenOptions={{ animation: 'slide_from_bottom', gestureEnabled: false, ...motionOptions }}
+      >
+        <Stack.Screen name="Capture" getComponent={() => CaptureScreen} />
+        <Stack.Screen name="EditExhibit" getComponent={() => EditExhibitScreen} />
+        <Stack.Screen name="YearInReview" getComponent={() => YearInReviewScreen} />
       </Stack.Group>
       <Stack.Group screenOptions={{ animation: 'fade', gestureEnabled: false }}>
-        <Stack.Screen name="Pedestal" component={PedestalScreen} />
-        <Stack.Screen name="AdjustPedestal" component={AdjustPedestalScreen} />
+        <Stack.Screen name="Pedestal" getComponent={() => PedestalScreen} />
+        <Stack.Screen name="AdjustPedestal" getComponent={() => AdjustPedestalScreen} />
       </Stack.Group>
       <Stack.Screen
         name="ReviewPrompt"
-        component={ReviewPromptScreen}
+        getComponent={() => ReviewPromptScreen}
         options={{ presentation: 'containedTransparentModal', animation: 'none' }}
       />
     </Stack.Navigator>

@@ -34,22 +34,22 @@ export function TabNavigator(): ReactNode {
     >
       <Tabs.Screen
         name="Gallery"
-        component={GalleryScreen}
+        getComponent={() => GalleryScreen}
         options={createTabOptions(t('tabs.gallery'), Landmark)}
       />
       <Tabs.Screen
         name="Patterns"
-        component={PatternsScreen}
+        getComponent={() => PatternsScreen}
         options={createTabOptions(t('tabs.patterns'), ChartNoAxesColumn)}
       />
       <Tabs.Screen
         name="BeforeYouBuy"
-        component={BeforeYouBuyScreen}
+        getComponent={() => BeforeYouBuyScreen}
         options={createTabOptions(t('tabs.beforeYouBuy'), ShoppingBag)}
       />
       <Tabs.Screen
         name="Account"
-        component={AccountScreen}
+        getComponent={() => AccountScreen}
         options={createTabOptions(t('tabs.account'), UserRound)}
       />
     </Tabs.Navigator>

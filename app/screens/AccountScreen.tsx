@@ -1,7 +1,9 @@
+import { useScrollToTop } from '@react-navigation/native';
 import Download from 'lucide-react-native/icons/download';
 import Upload from 'lucide-react-native/icons/upload';
-import type { ReactNode } from 'react';
+import { type ReactNode, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { ScrollView } from 'react-native';
 
 import { AccountSection } from '@/components/account/AccountSection';
 import { BackupSection } from '@/components/account/BackupSection';
@@ -21,12 +23,14 @@ import type { TabScreenProps } from '@/lib/routes';
 export function AccountScreen({ navigation }: TabScreenProps<'Account'>): ReactNode {
   const { t } = useTranslation(['account', 'common']);
   const settingsQuery = useSettings();
+  const scrollRef = useRef<ScrollView>(null);
+  useScrollToTop(scrollRef);
   return (
     <Screen>
       <ScreenHeader title={t('common:tabs.account')} />
       <QueryView query={settingsQuery}>
         {({ displayCurrency }) => (
-          <ScreenBody>
+          <ScreenBody ref={scrollRef}>
             <SyncCard />
             <RefusedRecords />
             <AccountSection title={t('sections.preferences')}>

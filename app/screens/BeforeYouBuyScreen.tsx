@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { ResultList } from '@/components/beforeYouBuy/ResultList';
+import { KeyboardAvoidingBody } from '@/components/ui/KeyboardAvoidingBody';
 import { QueryView } from '@/components/ui/QueryView';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
@@ -24,9 +25,11 @@ export function BeforeYouBuyScreen(): ReactNode {
           />
         </View>
       </ScreenHeader>
-      <QueryView query={query}>
-        {(result) => <ResultList result={result} onShowMore={loadMoreMatches} />}
-      </QueryView>
+      <KeyboardAvoidingBody>
+        <QueryView query={query}>
+          {(result) => <ResultList result={result} onShowMore={loadMoreMatches} />}
+        </QueryView>
+      </KeyboardAvoidingBody>
     </Screen>
   );
 }

@@ -18,6 +18,7 @@ import { useCaptureActions } from '@/hooks/capture/useCaptureActions';
 import { useCaptureExit } from '@/hooks/capture/useCaptureExit';
 import { useNextExhibitNumber } from '@/hooks/capture/useCaptureSave';
 import { useCaptureSession } from '@/hooks/capture/useCaptureSession';
+import { useRepeatedTapCheck } from '@/hooks/useRepeatedTapCheck';
 
 export function CaptureScreen(): ReactNode {
   const { t } = useTranslation('capture');
@@ -28,8 +29,10 @@ export function CaptureScreen(): ReactNode {
   const { closeCapture } = useCaptureExit();
   const numberQuery = useNextExhibitNumber();
   const isKeyboardVisible = useIsKeyboardVisible();
+  const isRepeatedTap = useRepeatedTapCheck();
 
   function skipEntry(): void {
+    if (isRepeatedTap()) return;
     actions.skipEntry();
     if (isFinalStep(session, 1)) closeCapture();
   }

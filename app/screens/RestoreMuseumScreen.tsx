@@ -19,7 +19,7 @@ export function RestoreMuseumScreen({ navigation }: RootScreenProps<'RestoreMuse
       <ScreenHeader title={t('restore.title')} onBack={navigation.goBack} />
       <ScreenBody>
         <EmptyState
-          illustration={<BellJarIllustration icon={CloudDownload} size={180} />}
+          illustration={<BellJarIllustration icon={CloudDownload} isCompact />}
           title={t('restore.headline')}
           hint={t('restore.hint')}
         />

@@ -39,6 +39,7 @@ export function BackupSection(): ReactNode {
         <ListRow
           icon={RefreshCw}
           label={t('syncNow')}
+          hasChevron={false}
           isDisabled={sync.isPending}
           onPress={sync.mutate}
         />

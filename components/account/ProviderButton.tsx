@@ -31,7 +31,7 @@ export function ProviderButton({ provider, onPress }: ProviderButtonProps): Reac
       onPress={onPress}
     >
       <ProviderLogo provider={provider.name} textColor={text} />
-      <SystemText className="shrink text-center text-base font-medium" style={{ color: text }}>
+      <SystemText className="shrink text-center font-medium" style={{ color: text, fontSize: 16 }}>
         {label}
       </SystemText>
     </PressableScale>

@@ -47,6 +47,7 @@ export function RefusedRecords(): ReactNode {
         icon={RotateCw}
         label={t('common:actions.tryAgain')}
         hint={retry.isError ? t('failures.device') : undefined}
+        hasChevron={false}
         onPress={retry.mutate}
       />
     </AccountSection>

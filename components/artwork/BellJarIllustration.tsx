@@ -1,6 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
+import { clamp } from 'react-native-reanimated';
 import Svg, { Circle, G, Path } from 'react-native-svg';
 
 import { useTheme } from '@/components/ui/useTheme';
@@ -10,6 +11,10 @@ import { createOpacityStops, GradientEllipse, GradientPath } from './gradientSha
 import { PositionedIcon } from './PositionedIcon';
 
 const VIEW_BOX_SIZE = 200;
+const SIZE_RANGE = { min: 96, max: 240 };
+const COMPACT_SIZE_RATIO = 0.8;
+// The headers, text and buttons around the illustration, at the default font scale.
+const RESERVED_HEIGHT = 340;
 
 const LEAF_TRANSFORMS = [
   'translate(-1 -10) rotate(-66)',
@@ -38,19 +43,28 @@ function OliveBranch({ transform }: { transform: string }): ReactNode {
 }
 
 interface BellJarIllustrationProps {
-  size?: number;
+  /** For a screen that has more to show than a message and a button. */
+  isCompact?: boolean;
   /** Stands under the jar. */
   icon?: LucideIcon;
   /** SVG shapes under the jar, in a 200 × 200 box where the jar's floor is at y = 159. */
   children?: ReactNode;
 }
 
+/** Shrinks on a short screen and with large text, to keep the next step in view. */
 export function BellJarIllustration({
-  size = 240,
+  isCompact = false,
   icon,
   children,
 }: BellJarIllustrationProps): ReactNode {
   const { colors, colorScheme } = useTheme();
+  const { height, fontScale } = useWindowDimensions();
+  const fullSize = clamp(
+    (height - RESERVED_HEIGHT * fontScale) / 2,
+    SIZE_RANGE.min,
+    SIZE_RANGE.max,
+  );
+  const size = Math.round(isCompact ? fullSize * COMPACT_SIZE_RATIO : fullSize);
   const isDark = colorScheme === 'dark';
   const glassOpacity = isDark ? 0.1 : 0.7;
   const shadowColor = isDark ? ARTWORK_COLORS.black : colors.emphasis;

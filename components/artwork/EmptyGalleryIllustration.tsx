@@ -8,13 +8,13 @@ import { padExhibitNumber } from '@/domain/exhibits/exhibitNumber';
 
 import { BellJarIllustration } from './BellJarIllustration';
 
-export function EmptyGalleryIllustration({ size }: { size?: number }): ReactNode {
+export function EmptyGalleryIllustration(): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const outline = { stroke: colors.borderStrong, strokeWidth: 0.8 };
   const numberPrefix = t('exhibitNumber', { number: '' }).trim();
   return (
-    <BellJarIllustration size={size}>
+    <BellJarIllustration>
       <Path d="M100 31v55" {...outline} />
       <G transform="rotate(-7 100 86)">
         <Path d="M90 82h20l12 12v38q0 3-3 3H81q-3 0-3-3V94z" fill={colors.surface} {...outline} />

@@ -5,10 +5,10 @@ import { useTheme } from '@/components/ui/useTheme';
 
 import { BellJarIllustration } from './BellJarIllustration';
 
-export function EmptyPatternsIllustration({ size }: { size?: number }): ReactNode {
+export function EmptyPatternsIllustration(): ReactNode {
   const { colors } = useTheme();
   return (
-    <BellJarIllustration size={size}>
+    <BellJarIllustration>
       <Path d="M69 159v-32q0-3 3-3h11q3 0 3 3v32z" fill={colors.emphasis} />
       <Path d="M91.5 159v-52q0-3 3-3h11q3 0 3 3v52z" fill={colors.primary} />
       <Path

@@ -4,10 +4,9 @@ import { View } from 'react-native';
 
 import { ExhibitImage } from '@/components/exhibit/ExhibitImage';
 import { ExhibitLabel } from '@/components/exhibit/ExhibitLabel';
-import { ExhibitNumber } from '@/components/exhibit/ExhibitNumber';
+import { NumberAndDate } from '@/components/exhibit/NumberAndDate';
 import { Card } from '@/components/ui/Card';
 import { PressableScale } from '@/components/ui/PressableScale';
-import { Text } from '@/components/ui/Text';
 import { useIsLargeText } from '@/components/ui/useIsLargeText';
 import { RADII } from '@/constants/theme';
 import type { ExhibitMatch } from '@/domain/search/searchResult';
@@ -25,16 +24,11 @@ export const MatchCard = memo(function MatchCard({ exhibit, answer }: ExhibitMat
   return (
     <PressableScale onPress={() => navigation.navigate('ExhibitDetail', { exhibitId: exhibit.id })}>
       <Card
-        className={`gap-3.5 p-2.5 pr-3.5 ${isLargeText ? 'flex-col' : 'flex-row items-center'}`}
+        className={`gap-3.5 ${isLargeText ? 'flex-col p-4' : 'flex-row items-center p-2.5 pr-3.5'}`}
       >
         <ExhibitImage exhibit={exhibit} {...THUMBNAIL_SIZE} borderRadius={RADII.thumbnail} />
         <View className={`gap-1 ${isLargeText ? 'w-full' : 'flex-1'}`}>
-          <View className="flex-row flex-wrap items-center justify-between gap-x-2">
-            <ExhibitNumber number={exhibit.number} />
-            <Text variant="footnote" tone="textSecondary">
-              {formatMonthAndYear(exhibit.letGoAt)}
-            </Text>
-          </View>
+          <NumberAndDate number={exhibit.number} dateText={formatMonthAndYear(exhibit.letGoAt)} />
           <ExhibitLabel exhibit={exhibit} numberOfLines={3} />
           <MatchFacts exhibit={exhibit} answer={answer} />
         </View>

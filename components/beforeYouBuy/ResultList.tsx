@@ -2,7 +2,6 @@ import { useScrollToTop } from '@react-navigation/native';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { type ReactNode, useEffect, useMemo, useRef } from 'react';
 
-import { KeyboardAvoidingBody } from '@/components/ui/KeyboardAvoidingBody';
 import { buildResultRows, type ResultRow } from '@/domain/search/resultRows';
 import type { MatchTier, SearchResult } from '@/domain/search/searchResult';
 
@@ -28,18 +27,16 @@ export function ResultList({ result, onShowMore }: ResultListProps): ReactNode {
 
   if (rows.length === 0) return <EmptySearch cause={result.searchText ? 'noMatch' : 'noQuery'} />;
   return (
-    <KeyboardAvoidingBody>
-      <FlashList
-        ref={listRef}
-        data={rows}
-        getItemType={(row) => row.type}
-        renderItem={({ item }) => <ResultRowView row={item} onShowMore={onShowMore} />}
-        ListHeaderComponent={<SearchSummary result={result} />}
-        contentContainerStyle={CONTENT_STYLE}
-        maintainVisibleContentPosition={{ disabled: true }}
-        keyboardDismissMode="on-drag"
-        keyboardShouldPersistTaps="handled"
-      />
-    </KeyboardAvoidingBody>
+    <FlashList
+      ref={listRef}
+      data={rows}
+      getItemType={(row) => row.type}
+      renderItem={({ item }) => <ResultRowView row={item} onShowMore={onShowMore} />}
+      ListHeaderComponent={<SearchSummary result={result} />}
+      contentContainerStyle={CONTENT_STYLE}
+      maintainVisibleContentPosition={{ disabled: true }}
+      keyboardDismissMode="on-drag"
+      keyboardShouldPersistTaps="handled"
+    />
   );
 }

@@ -4,11 +4,15 @@ import { KeyboardAvoidingBody } from '@/components/ui/KeyboardAvoidingBody';
 import { QueryView } from '@/components/ui/QueryView';
 import { useToast } from '@/components/ui/useToast';
 import type { FormSection } from '@/domain/capture/formSections';
+import { useRepeatedTapCheck } from '@/hooks/useRepeatedTapCheck';
 import { useSettings } from '@/hooks/useSettings';
 
 import { ExhibitFormBody, type ExhibitFormBodyProps } from './ExhibitFormBody';
 
-interface ExhibitFormProps extends Omit<ExhibitFormBodyProps, 'displayCurrency' | 'sectionState'> {
+interface ExhibitFormProps extends Omit<
+  ExhibitFormBodyProps,
+  'displayCurrency' | 'sectionState' | 'isRepeatedTap'
+> {
   /** A new value loads `initialDraft` into new inputs, which ends any composition in the old ones. */
   revision?: number;
   initialSection?: FormSection;
@@ -21,6 +25,7 @@ export function ExhibitForm({
   ...bodyProps
 }: ExhibitFormProps): ReactNode {
   const settingsQuery = useSettings();
+  const isRepeatedTap = useRepeatedTapCheck();
   const [expandedSections, setExpandedSections] = useState({
     priceAndDates: initialSection === 'priceAndDates',
     moreDetails: initialSection === 'moreDetails',
@@ -42,6 +47,7 @@ export function ExhibitForm({
             key={revision}
             displayCurrency={displayCurrency}
             sectionState={{ initialSection, expandedSections, setSectionExpanded }}
+            isRepeatedTap={isRepeatedTap}
             {...bodyProps}
           />
         )}

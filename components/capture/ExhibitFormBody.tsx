@@ -1,6 +1,7 @@
 import { type PropsWithChildren, type ReactNode, useCallback, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 
 import { BottomBar } from '@/components/ui/BottomBar';
 import { Notice } from '@/components/ui/Notice';
@@ -8,7 +9,11 @@ import type { DraftField } from '@/domain/capture/draft';
 import { findFieldSection } from '@/domain/capture/formSections';
 import type { CalendarDate } from '@/domain/dates/calendarDate';
 import { resolveCategory } from '@/domain/exhibits/exhibitInput';
-import { type DraftFormOptions, useDraftForm } from '@/hooks/capture/useDraftForm';
+import {
+  type DraftFormOptions,
+  type SubmitScope,
+  useDraftForm,
+} from '@/hooks/capture/useDraftForm';
 import { useLocale } from '@/hooks/useLocale';
 import { useServices } from '@/hooks/useServices';
 import { useToday } from '@/hooks/useToday';
@@ -30,6 +35,7 @@ export interface ExhibitFormBodyProps
   photo: PhotoControls;
   displayCurrency: string;
   sectionState: SectionState;
+  isRepeatedTap: () => boolean;
   hasSaveFailed: boolean;
   /** Stays valid when it is still tomorrow here, as after travelling west. */
   savedLetGoAt?: CalendarDate;
@@ -44,6 +50,7 @@ export function ExhibitFormBody({
   photo,
   displayCurrency,
   sectionState,
+  isRepeatedTap,
   hasSaveFailed,
   savedLetGoAt,
   hasTitleField,
@@ -57,6 +64,7 @@ export function ExhibitFormBody({
   const { localeTag } = useLocale();
   const localToday = useToday();
   const today = savedLetGoAt && savedLetGoAt > localToday ? savedLetGoAt : localToday;
+  const isMotionReduced = useReducedMotion();
   const scrollViewRef = useRef<ScrollView>(null);
   const contentRef = useRef<View>(null);
   const [fieldToReveal, setFieldToReveal] = useState<DraftField | null>(null);
@@ -72,13 +80,22 @@ export function ExhibitFormBody({
     },
   });
 
-  const revealView = useCallback((view: View) => {
-    setFieldToReveal(null);
-    if (!contentRef.current) return;
-    view.measureLayout(contentRef.current, (_left, top) =>
-      scrollViewRef.current?.scrollTo({ y: top - REVEAL_MARGIN }),
-    );
-  }, []);
+  function submitDraft(scope: SubmitScope): void {
+    // The second tap of a double tap reaches the next entry's form.
+    if (isRepeatedTap() && form.isPristine) return;
+    form.submitDraft(scope);
+  }
+
+  const revealView = useCallback(
+    (view: View) => {
+      setFieldToReveal(null);
+      if (!contentRef.current) return;
+      view.measureLayout(contentRef.current, (_left, top) =>
+        scrollViewRef.current?.scrollTo({ y: top - REVEAL_MARGIN, animated: !isMotionReduced }),
+      );
+    },
+    [isMotionReduced],
+  );
 
   const image = {
     number: exhibitNumber,
@@ -88,7 +105,9 @@ export function ExhibitFormBody({
   };
 
   return (
-    <ExhibitFormContext value={{ ...form, ...sectionState, fieldToReveal, revealView }}>
+    <ExhibitFormContext
+      value={{ ...form, ...sectionState, submitDraft, fieldToReveal, revealView }}
+    >
       <ScrollView ref={scrollViewRef} keyboardShouldPersistTaps="handled">
         <View
           ref={contentRef}

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 
 import { ExhibitImage } from '@/components/exhibit/ExhibitImage';
 import { ExhibitLabel } from '@/components/exhibit/ExhibitLabel';
-import { ExhibitNumber } from '@/components/exhibit/ExhibitNumber';
+import { NumberAndDate } from '@/components/exhibit/NumberAndDate';
 import { Card } from '@/components/ui/Card';
 import { FadeIn } from '@/components/ui/FadeIn';
 import { Text } from '@/components/ui/Text';
@@ -33,14 +33,14 @@ export function LabelPreview({ image }: { image: ExhibitImageSource }): ReactNod
         <View className="flex-row items-center gap-3 rounded-input border border-border p-1.5 pr-3">
           <ExhibitImage exhibit={image} borderRadius={RADII.thumbnail} {...THUMBNAIL_SIZE} />
           <View className="flex-1 gap-0.5">
-            <View className="flex-row flex-wrap items-baseline justify-between gap-x-3">
-              <ExhibitNumber number={image.number} />
-              <Text variant="footnote" tone="textSecondary">
-                {letGoAt === today
+            <NumberAndDate
+              number={image.number}
+              dateText={
+                letGoAt === today
                   ? t('preview.letGoToday')
-                  : t('preview.letGoOn', { date: formatDate(letGoAt) })}
-              </Text>
-            </View>
+                  : t('preview.letGoOn', { date: formatDate(letGoAt) })
+              }
+            />
             {title === null ? (
               <Text variant="cardTitle" face="italic" tone="textSecondary">
                 {t('preview.placeholder')}

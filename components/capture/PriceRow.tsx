@@ -8,6 +8,7 @@ import { Icon } from '@/components/ui/Icon';
 import { PressableScale } from '@/components/ui/PressableScale';
 import { Text } from '@/components/ui/Text';
 import { TextField } from '@/components/ui/TextField';
+import { useIsLargeText } from '@/components/ui/useIsLargeText';
 
 import { useExhibitForm } from './ExhibitFormContext';
 import { FormField } from './FormField';
@@ -15,6 +16,7 @@ import { FormField } from './FormField';
 export function PriceRow({ displayCurrency }: { displayCurrency: string }): ReactNode {
   const { t } = useTranslation(['capture', 'common']);
   const { draft, setField } = useExhibitForm();
+  const isLargeText = useIsLargeText();
   const inputRef = useRef<TextInput>(null);
   const [initialText] = useState(draft.priceText);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
@@ -23,8 +25,10 @@ export function PriceRow({ displayCurrency }: { displayCurrency: string }): Reac
   return (
     <FormField field="priceText" inputRef={inputRef}>
       <View className="min-h-[50px] flex-row flex-wrap items-center gap-x-3">
-        <Icon icon={Tag} size={19} tone="emphasis" />
-        <Text>{t('common:fields.price')}</Text>
+        <View className={`flex-row items-center gap-3 ${isLargeText ? 'w-full pt-2' : ''}`}>
+          <Icon icon={Tag} size={19} tone="emphasis" />
+          <Text>{t('common:fields.price')}</Text>
+        </View>
         <View className="min-w-20 flex-1">
           <TextField
             ref={inputRef}
@@ -39,7 +43,7 @@ export function PriceRow({ displayCurrency }: { displayCurrency: string }): Reac
         </View>
         <PressableScale
           aria-label={t('price.currency', { currencyCode })}
-          className="min-h-11 justify-center"
+          className="min-h-11 min-w-11 justify-center"
           onPress={() => setIsSheetOpen(true)}
         >
           <View className="min-h-7 justify-center rounded-full bg-surfaceMuted px-2.5">

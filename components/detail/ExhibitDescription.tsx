@@ -16,7 +16,7 @@ export function ExhibitDescription({ exhibit }: { exhibit: Exhibit }): ReactNode
   const navigation = useNavigation();
   const timeline = getLifecycleTimeline(exhibit);
   return (
-    <View className="gap-3 px-5 pb-2 pt-4">
+    <View className="gap-3 px-5 pb-3 pt-4">
       <View className="pb-1.5">
         <View className="flex-row flex-wrap items-center justify-between gap-x-3">
           <ExhibitNumber number={exhibit.number} />

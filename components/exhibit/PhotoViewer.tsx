@@ -6,6 +6,7 @@ import { BottomBar } from '@/components/ui/BottomBar';
 import { DarkScreenHeader } from '@/components/ui/DarkScreenHeader';
 import { Screen } from '@/components/ui/Screen';
 import { ThemeScope } from '@/components/ui/ThemeScope';
+import { useIsFirstQueuedModal } from '@/components/ui/useIsFirstQueuedModal';
 import type { Exhibit } from '@/domain/exhibits/exhibit';
 
 import { ExhibitCaption } from './ExhibitCaption';
@@ -19,9 +20,10 @@ interface PhotoViewerProps {
 
 export function PhotoViewer({ exhibit, isOpen, onClose }: PhotoViewerProps): ReactNode {
   const { t } = useTranslation();
+  const isVisible = useIsFirstQueuedModal(isOpen);
   return (
     <Modal
-      visible={isOpen}
+      visible={isVisible}
       animationType="fade"
       transparent
       statusBarTranslucent

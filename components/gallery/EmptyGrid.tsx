@@ -13,7 +13,7 @@ interface EmptyGridProps extends Omit<ComponentProps<typeof EmptyState>, 'illust
 export function EmptyGrid({ icon, ...stateProps }: EmptyGridProps): ReactNode {
   return (
     <View className="px-5 pt-6">
-      <EmptyState illustration={<BellJarIllustration icon={icon} size={190} />} {...stateProps} />
+      <EmptyState illustration={<BellJarIllustration icon={icon} isCompact />} {...stateProps} />
     </View>
   );
 }

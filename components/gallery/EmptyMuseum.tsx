@@ -1,20 +1,19 @@
 import { useNavigation } from '@react-navigation/native';
 import CloudDownload from 'lucide-react-native/icons/cloud-download';
-import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { BellJarIllustration } from '@/components/artwork/BellJarIllustration';
 import { EmptyGalleryIllustration } from '@/components/artwork/EmptyGalleryIllustration';
-import { Button } from '@/components/ui/Button';
+import { OpenCaptureButton } from '@/components/exhibit/OpenCaptureButton';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { LinkButton } from '@/components/ui/LinkButton';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { useSyncStatus } from '@/hooks/sync/useSyncStatus';
 
 export function EmptyMuseum(): ReactNode {
-  const { t } = useTranslation(['gallery', 'common']);
+  const { t } = useTranslation('gallery');
   const navigation = useNavigation();
   const { phase, restoreProgress } = useSyncStatus();
 
@@ -40,11 +39,7 @@ export function EmptyMuseum(): ReactNode {
       hint={t('emptyMuseum.hint')}
     >
       <View className="min-w-[200px] self-center">
-        <Button
-          label={t('common:actions.capture')}
-          icon={Plus}
-          onPress={() => navigation.navigate('Capture')}
-        />
+        <OpenCaptureButton />
       </View>
       <View className="items-center">
         <LinkButton

@@ -4,9 +4,8 @@ import { View } from 'react-native';
 
 import { ExhibitImage } from '@/components/exhibit/ExhibitImage';
 import { ExhibitLabel } from '@/components/exhibit/ExhibitLabel';
-import { ExhibitNumber } from '@/components/exhibit/ExhibitNumber';
+import { NumberAndDate } from '@/components/exhibit/NumberAndDate';
 import { PressableScale } from '@/components/ui/PressableScale';
-import { Text } from '@/components/ui/Text';
 import { useTheme } from '@/components/ui/useTheme';
 import type { GalleryExhibit } from '@/domain/gallery/gallery';
 import { useLocale } from '@/hooks/useLocale';
@@ -14,6 +13,9 @@ import { useServices } from '@/hooks/useServices';
 
 import { SelectionMark } from './SelectionMark';
 import { useGridLayout } from './useGridLayout';
+
+// Below this width, most names and most stories take two lines each.
+const MIN_THREE_LINE_CARD_WIDTH = 160;
 
 interface ExhibitCardProps {
   exhibit: GalleryExhibit;
@@ -56,13 +58,12 @@ export const ExhibitCard = memo(function ExhibitCard({
         <ExhibitImage exhibit={exhibit} width={cardWidth} height={imageHeight} />
       </View>
       <View className="gap-1 px-3 pb-3 pt-2.5">
-        <View className="flex-row flex-wrap items-center justify-between gap-x-1">
-          <ExhibitNumber number={exhibit.number} />
-          <Text variant="footnote" tone="textSecondary">
-            {formatMonthAndDay(exhibit.letGoAt)}
-          </Text>
-        </View>
-        <ExhibitLabel exhibit={exhibit} layout="stacked" numberOfLines={3} />
+        <NumberAndDate number={exhibit.number} dateText={formatMonthAndDay(exhibit.letGoAt)} />
+        <ExhibitLabel
+          exhibit={exhibit}
+          layout="stacked"
+          numberOfLines={cardWidth < MIN_THREE_LINE_CARD_WIDTH ? 4 : 3}
+        />
       </View>
       {isSelecting && <SelectionMark isSelected={isSelected} />}
     </PressableScale>

@@ -34,6 +34,7 @@ function FacetChips<Value extends string>({
           key={value}
           role="checkbox"
           label={getLabel(value)}
+          isStretched
           isSelected={value === selectedValue}
           onPress={() => onChange(value === selectedValue ? undefined : value)}
         />

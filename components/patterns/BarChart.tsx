@@ -63,7 +63,7 @@ function BarRow({ bar, maxCount }: { bar: Bar; maxCount: number }): ReactNode {
           {shape}
         </View>
       ) : (
-        <View className="flex-row items-center gap-1">
+        <View className="flex-row items-center gap-2">
           <Text variant="cardTitle" className="w-28">
             {bar.label}
           </Text>

@@ -21,9 +21,9 @@ export function FramedExhibit({
 }: PropsWithChildren<{ exhibit: Exhibit }>): ReactNode {
   const { t } = useTranslation('pedestal');
   const navigation = useNavigation();
-  const { width, height } = useWindowDimensions();
+  const { width, height, fontScale } = useWindowDimensions();
   const { aspectRatio, handleLoad } = useImageAspectRatio();
-  const photoBounds = { width: width * 0.66, height: height * 0.32 };
+  const photoBounds = { width: width * 0.66, height: (height * 0.32) / Math.max(fontScale, 1) };
   return (
     <>
       <Svg aria-hidden width={width} height={height} style={{ position: 'absolute' }}>

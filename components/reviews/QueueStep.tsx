@@ -10,6 +10,7 @@ import { useToast } from '@/components/ui/useToast';
 import type { ReviewResponse } from '@/domain/reviews/review';
 import type { ReviewQueueStep } from '@/domain/reviews/reviewQueue';
 import { useRespondToReviews } from '@/hooks/reviews/useReviews';
+import { useRepeatedTapCheck } from '@/hooks/useRepeatedTapCheck';
 import { useServices } from '@/hooks/useServices';
 
 import { AnswerButtons } from './AnswerButtons';
@@ -25,10 +26,12 @@ export function QueueStep({ step, stepCount }: QueueStepProps): ReactNode {
   const { haptics } = useServices();
   const { showToast } = useToast();
   const { mutate: respondToReviews, isError } = useRespondToReviews();
+  const isRepeatedTap = useRepeatedTapCheck();
   const { exhibit, index, openReviewIds } = step;
   useAnnouncement(t('notification.single', { title: exhibit.title }));
 
   function saveResponse(response: ReviewResponse): void {
+    if (isRepeatedTap()) return;
     respondToReviews({ reviewIds: [exhibit.id], response });
   }
 

@@ -19,6 +19,7 @@ export function RetryRow({ icon, label, onRetry }: RetryRowProps): ReactNode {
       label={label}
       value={t('actions.tryAgain')}
       hint={t('errors.loadTitle')}
+      hasChevron={false}
       onPress={() => void onRetry()}
     />
   );

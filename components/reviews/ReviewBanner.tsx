@@ -11,6 +11,7 @@ import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { PressableScale } from '@/components/ui/PressableScale';
 import { Text } from '@/components/ui/Text';
+import { useIsLargeText } from '@/components/ui/useIsLargeText';
 import { RADII } from '@/constants/theme';
 import { getReviewTiming } from '@/domain/reviews/reviewState';
 import { useReviewQueueSummary } from '@/hooks/reviews/useReviews';
@@ -24,6 +25,7 @@ const THUMBNAIL_SIZE = { width: 44, height: 44 };
 export function ReviewBanner(): ReactNode {
   const { t } = useTranslation('reviews');
   const navigation = useNavigation();
+  const isLargeText = useIsLargeText();
   const today = useToday();
   const getExhibitName = useExhibitName();
   const { data: summary, isError, refetch } = useReviewQueueSummary();
@@ -44,7 +46,9 @@ export function ReviewBanner(): ReactNode {
         className="flex-row items-center gap-3 rounded-card bg-primaryMuted p-2.5"
         onPress={() => navigation.navigate('ReviewPrompt')}
       >
-        <ExhibitImage exhibit={exhibit} borderRadius={RADII.thumbnail} {...THUMBNAIL_SIZE} />
+        {!isLargeText && (
+          <ExhibitImage exhibit={exhibit} borderRadius={RADII.thumbnail} {...THUMBNAIL_SIZE} />
+        )}
         <View className="flex-1">
           <Text variant="label" tone="primary">
             {t(`timing.${getReviewTiming(exhibit.letGoAt, today)}`)}

@@ -33,7 +33,8 @@ export function ReviewQuestion({ exhibit, previousAnswer }: ReviewQuestionProps)
   const formatShortDate = useShortDate();
   const { language } = useLocale();
   const today = useToday();
-  const availableHeight = useWindowDimensions().height - RESERVED_HEIGHT;
+  const { height: windowHeight, fontScale } = useWindowDimensions();
+  const availableHeight = windowHeight - RESERVED_HEIGHT * fontScale;
   const height = Math.max(MIN_IMAGE_HEIGHT, Math.min(availableHeight, MAX_IMAGE_HEIGHT));
   const width = height * IMAGE_ASPECT_RATIO;
   const layout = exhibit.title.length > MAX_INLINE_TITLE_LENGTHS[language] ? 'stacked' : 'inline';

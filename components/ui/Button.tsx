@@ -8,6 +8,7 @@ import { type ColorName, RADII } from '@/constants/theme';
 
 import { Icon } from './Icon';
 import { Text } from './Text';
+import { useIsLargeText } from './useIsLargeText';
 import { usePressFeedback } from './usePressFeedback';
 import { useTheme } from './useTheme';
 
@@ -27,7 +28,6 @@ const VARIANT_COLORS: Record<
 
 const BASE_STYLE: ViewStyle = {
   minHeight: 52,
-  flexGrow: 1,
   flexDirection: 'row',
   alignItems: 'center',
   justifyContent: 'center',
@@ -57,6 +57,8 @@ export function Button({
 }: ButtonProps): ReactNode {
   const { colors } = useTheme();
   const { feedbackStyle, pressHandlers } = usePressFeedback(isDisabled);
+  // A large label needs the whole width.
+  const isIconVisible = !useIsLargeText() && !isBusy;
   const { text, fill, border } = VARIANT_COLORS[variant];
 
   return (
@@ -74,7 +76,7 @@ export function Button({
         {...pressHandlers}
       >
         {isBusy && <ActivityIndicator aria-hidden color={colors[text]} />}
-        {icon && !isBusy && <Icon icon={icon} tone={text} />}
+        {icon && isIconVisible && <Icon icon={icon} tone={text} />}
         <Text variant="button" tone={text} className="shrink text-center">
           {label}
         </Text>

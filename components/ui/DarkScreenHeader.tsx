@@ -3,6 +3,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { MAX_COMPACT_FONT_SCALE } from '@/constants/typography';
+
 import { HeaderBand } from './HeaderBand';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
@@ -20,7 +22,13 @@ export function DarkScreenHeader({ title, onClose, action }: DarkScreenHeaderPro
     <HeaderBand isTransparent>
       <View className="min-h-[52px] flex-row items-center gap-2 px-4">
         <IconButton icon={X} label={t('actions.close')} variant="onDark" onPress={onClose} />
-        <Text role="heading" variant="heading" tone="onPedestal" className="flex-1 text-center">
+        <Text
+          role="heading"
+          variant="heading"
+          tone="onPedestal"
+          maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+          className="flex-1 text-center"
+        >
           {title}
         </Text>
         <View className="min-w-11">{action}</View>

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { FadeIn } from './FadeIn';
-import { Icon } from './Icon';
+import { FirstLineIcon } from './FirstLineIcon';
 import { Text } from './Text';
 import { useAnnouncement } from './useAnnouncement';
 
@@ -12,9 +12,7 @@ export function FieldError({ message }: { message: string }): ReactNode {
   return (
     <FadeIn>
       <View className="flex-row gap-1.5">
-        <View className="pt-[3px]">
-          <Icon icon={CircleAlert} size={17} tone="danger" />
-        </View>
+        <FirstLineIcon textVariant="body" icon={CircleAlert} size={17} tone="danger" />
         <Text role="alert" tone="danger" className="shrink">
           {message}
         </Text>

@@ -1,8 +1,9 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import type { ColorName } from '@/constants/theme';
+import { MAX_COMPACT_FONT_SCALE } from '@/constants/typography';
 
 import { useTheme } from './useTheme';
 
@@ -22,9 +23,10 @@ export function Icon({
   color,
 }: IconProps): ReactNode {
   const { colors } = useTheme();
+  const scale = Math.min(useWindowDimensions().fontScale, MAX_COMPACT_FONT_SCALE);
   return (
     <View aria-hidden>
-      <Glyph size={size} color={color ?? colors[tone]} strokeWidth={1.6} />
+      <Glyph size={size * scale} color={color ?? colors[tone]} strokeWidth={1.6} />
     </View>
   );
 }

@@ -19,6 +19,8 @@ interface ListRowProps {
   onPress?: () => void;
   isDestructive?: boolean;
   isDisabled?: boolean;
+  /** Pass false when `onPress` acts at once and opens nothing. */
+  hasChevron?: boolean;
 }
 
 export function ListRow({
@@ -30,6 +32,7 @@ export function ListRow({
   onPress,
   isDestructive = false,
   isDisabled,
+  hasChevron = !trailing && !isDestructive,
 }: ListRowProps): ReactNode {
   const content = (
     <>
@@ -59,9 +62,7 @@ export function ListRow({
       {onPress ? (
         <PressableScale className={ROW_CLASSES} disabled={isDisabled} onPress={() => onPress()}>
           {content}
-          {!trailing && !isDestructive && (
-            <Icon icon={ChevronRight} size={18} tone="textSecondary" />
-          )}
+          {hasChevron && <Icon icon={ChevronRight} size={18} tone="textSecondary" />}
         </PressableScale>
       ) : (
         <View className={ROW_CLASSES}>{content}</View>

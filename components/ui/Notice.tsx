@@ -2,7 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { Icon } from './Icon';
+import { FirstLineIcon } from './FirstLineIcon';
 import { LinkButton } from './LinkButton';
 import { Text } from './Text';
 
@@ -32,7 +32,13 @@ export function Notice({
   return (
     <View className={`gap-3 rounded-card px-4 py-3.5 ${FILL_CLASSES[variant]}`}>
       <View className="flex-row gap-3">
-        {icon && <Icon icon={icon} tone={isError ? 'danger' : 'emphasis'} />}
+        {icon && (
+          <FirstLineIcon
+            textVariant={title === undefined ? 'caption' : 'body'}
+            icon={icon}
+            tone={isError ? 'danger' : 'emphasis'}
+          />
+        )}
         <View className="flex-1">
           <View
             accessible

@@ -4,6 +4,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { SheetPanel, type SheetProps } from './SheetPanel';
 import { ThemeScope } from './ThemeScope';
+import { useIsFirstQueuedModal } from './useIsFirstQueuedModal';
 import { useTheme } from './useTheme';
 import { useTimeout } from './useTimeout';
 
@@ -16,7 +17,8 @@ export function Sheet({ onClosed, label, ...panelProps }: SheetProps): ReactNode
   const [modalState, setModalState] = useState<'presented' | 'dismissing' | 'dismissed'>(
     'dismissed',
   );
-  if (panelProps.isOpen && modalState !== 'presented') setModalState('presented');
+  const canPresent = useIsFirstQueuedModal(panelProps.isOpen || modalState !== 'dismissed');
+  if (panelProps.isOpen && canPresent && modalState !== 'presented') setModalState('presented');
 
   function finishDismissal(): void {
     setModalState('dismissed');

@@ -4,11 +4,17 @@ import BottomSheet, {
 } from '@gorhom/bottom-sheet';
 import { type PropsWithChildren, type ReactNode, useEffect, useRef } from 'react';
 import { Keyboard, Pressable, StyleSheet, View } from 'react-native';
-import Animated, { Easing, useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
+import Animated, {
+  Easing,
+  useAnimatedStyle,
+  useReducedMotion,
+  useSharedValue,
+} from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { DURATIONS_MS } from '@/constants/theme';
 
+import { createTransition } from './createTransition';
 import { FadeIn } from './FadeIn';
 import { SheetHeader } from './SheetHeader';
 import { useTimeout } from './useTimeout';
@@ -53,6 +59,7 @@ export function SheetPanel({
   children,
 }: Omit<SheetProps, 'label'>): ReactNode {
   const insets = useSafeAreaInsets();
+  const isMotionReduced = useReducedMotion();
   const sheetRef = useRef<BottomSheet>(null);
   const animatedIndex = useSharedValue(CLOSED_INDEX);
   const scrimStyle = useAnimatedStyle(() => ({ opacity: animatedIndex.get() - CLOSED_INDEX }));
@@ -61,16 +68,23 @@ export function SheetPanel({
     if (isOpen) {
       Keyboard.dismiss();
       sheetRef.current?.expand();
-    } else {
+    } else if (!isMotionReduced) {
       sheetRef.current?.close();
     }
-  }, [isOpen]);
+  }, [isOpen, isMotionReduced]);
 
   // The library reports no close for a sheet that is closed before its first layout.
   useTimeout(() => onClosed?.(), isOpen ? null : DURATIONS_MS.sheet);
 
   return (
-    <FadeIn style={{ flex: 1, pointerEvents: isOpen ? 'auto' : 'none' }}>
+    <FadeIn
+      style={{
+        flex: 1,
+        pointerEvents: isOpen ? 'auto' : 'none',
+        opacity: isMotionReduced && !isOpen ? 0 : 1,
+        ...createTransition('opacity'),
+      }}
+    >
       <Animated.View style={[StyleSheet.absoluteFill, scrimStyle]}>
         <Pressable
           aria-hidden

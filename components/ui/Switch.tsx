@@ -17,6 +17,7 @@ const TRACK_STYLE: ViewStyle = {
   justifyContent: 'center',
   borderRadius: 20,
   borderWidth: 1,
+  pointerEvents: 'box-none',
 };
 
 interface SwitchProps {
@@ -48,6 +49,7 @@ export function Switch({
       <Pressable
         aria-hidden
         tabIndex={-1}
+        testID="switch-touch-target"
         className="absolute inset-0"
         onPress={() => changeValue(!value)}
       />

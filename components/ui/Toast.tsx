@@ -7,6 +7,7 @@ import { FadeIn } from './FadeIn';
 import { LinkButton } from './LinkButton';
 import { Text } from './Text';
 import { useAnnouncement } from './useAnnouncement';
+import { useIsLargeText } from './useIsLargeText';
 import { useTheme } from './useTheme';
 import { useTimeout } from './useTimeout';
 import type { ToastOptions } from './useToast';
@@ -20,6 +21,7 @@ interface ToastProps extends ToastOptions {
 
 export function Toast({ message, action, onHide }: ToastProps): ReactNode {
   const { colors, shadows } = useTheme();
+  const isLargeText = useIsLargeText();
   useAnnouncement(message);
   useTimeout(onHide, action ? ACTION_TIMEOUT_MS : MESSAGE_TIMEOUT_MS);
 
@@ -32,9 +34,10 @@ export function Toast({ message, action, onHide }: ToastProps): ReactNode {
     <FadeIn offsetY={12} durationMs={DURATIONS_MS.entrance}>
       <GluestackToast
         style={{
-          flexDirection: 'row',
-          alignItems: 'center',
-          gap: 16,
+          flexDirection: isLargeText ? 'column' : 'row',
+          alignItems: isLargeText ? 'stretch' : 'center',
+          columnGap: 16,
+          paddingBottom: isLargeText && action ? 8 : 0,
           paddingHorizontal: 16,
           borderRadius: RADII.card,
           borderWidth: 1,
@@ -43,7 +46,7 @@ export function Toast({ message, action, onHide }: ToastProps): ReactNode {
           boxShadow: shadows.floating,
         }}
       >
-        <Text role="status" tone="onPedestal" className="flex-1 py-3">
+        <Text role="status" tone="onPedestal" className={isLargeText ? 'py-3' : 'flex-1 py-3'}>
           {message}
         </Text>
         {action && (

@@ -1,7 +1,7 @@
 import { type ReactNode, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
-import Animated from 'react-native-reanimated';
+import Animated, { useReducedMotion } from 'react-native-reanimated';
 
 import { useServices } from '@/hooks/useServices';
 
@@ -11,7 +11,8 @@ import { Text } from './Text';
 import { useTheme } from './useTheme';
 
 // Leaves part of the next tab in view, as a sign that the row scrolls.
-const NEXT_TAB_VISIBLE_WIDTH = 32;
+const NEXT_TAB_VISIBLE_WIDTH = 44;
+const TAB_PADDING = 12;
 
 interface YearTabsProps<Year> {
   /** In display order. A null entry is the "All years" tab. */
@@ -31,14 +32,15 @@ export function YearTabs<Year extends number | null>({
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { haptics } = useServices();
+  const isMotionReduced = useReducedMotion();
   const scrollRef = useRef<ScrollView>(null);
   const [tabEnds, setTabEnds] = useState<ReadonlyMap<Year, number>>(new Map());
   const maxTabEnd = useWindowDimensions().width - Math.max(endInset, NEXT_TAB_VISIBLE_WIDTH);
   const scrollOffset = Math.max(0, (tabEnds.get(selectedYear) ?? 0) - maxTabEnd);
 
   useEffect(() => {
-    scrollRef.current?.scrollTo({ x: scrollOffset });
-  }, [scrollOffset]);
+    scrollRef.current?.scrollTo({ x: scrollOffset, animated: !isMotionReduced });
+  }, [scrollOffset, isMotionReduced]);
 
   function selectYear(year: Year): void {
     haptics.playFeedback('selection');
@@ -60,9 +62,10 @@ export function YearTabs<Year extends number | null>({
               key={year}
               role="tab"
               aria-selected={isSelected}
-              className="min-h-11 px-3"
+              className="min-h-11"
+              style={{ paddingHorizontal: TAB_PADDING }}
               onLayout={({ nativeEvent: { layout } }) =>
-                setTabEnds((ends) => new Map(ends).set(year, layout.x + layout.width))
+                setTabEnds((ends) => new Map(ends).set(year, layout.x + layout.width - TAB_PADDING))
               }
               onPress={() => selectYear(year)}
             >

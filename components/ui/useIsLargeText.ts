@@ -1,7 +1,7 @@
 import { useWindowDimensions } from 'react-native';
 
-const MAX_MULTI_COLUMN_FONT_SCALE = 1.3;
+import { MAX_COMPACT_FONT_SCALE } from '@/constants/typography';
 
 export function useIsLargeText(): boolean {
-  return useWindowDimensions().fontScale > MAX_MULTI_COLUMN_FONT_SCALE;
+  return useWindowDimensions().fontScale > MAX_COMPACT_FONT_SCALE;
 }

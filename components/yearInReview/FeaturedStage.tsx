@@ -10,6 +10,7 @@ import { ExhibitNumber } from '@/components/exhibit/ExhibitNumber';
 import { useExhibitName } from '@/components/exhibit/useExhibitName';
 import { PressableScale } from '@/components/ui/PressableScale';
 import { Text } from '@/components/ui/Text';
+import { MAX_COMPACT_FONT_SCALE } from '@/constants/typography';
 import type { Exhibit } from '@/domain/exhibits/exhibit';
 
 import { layOutFeaturedExhibits } from './featuredLayout';
@@ -82,6 +83,7 @@ export function FeaturedStage({
               number={exhibit.number}
               tone="onPedestalSecondary"
               allowFontScaling={allowFontScaling}
+              maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
               className="text-center"
             />
             <Text
@@ -89,6 +91,7 @@ export function FeaturedStage({
               tone="onPedestal"
               numberOfLines={2}
               allowFontScaling={allowFontScaling}
+              maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
               className="px-1 pt-0.5 text-center"
             >
               {name}
