@@ -47,6 +47,8 @@ export async function createDevEnvironment(): Promise<DevEnvironment> {
   const settingsStore = createDevSettingsStore(localStorage);
   const clock = createDeviceClock();
   const fakeNotifier = new FakeNotifier(overrideClock(clock, settingsStore));
+  if (settingsStore.getSettings().isNotificationPromptPending)
+    fakeNotifier.currentPermission = 'undetermined';
 
   const services: Services = {
     apiUrl: settingsStore.getSettings().apiUrl ?? getApiUrl(),
@@ -77,6 +79,6 @@ export async function createDevEnvironment(): Promise<DevEnvironment> {
     widget: { showSnapshot: async () => undefined },
   };
   const environment = addDevControls(services, settingsStore);
-  preparePage(environment.services.localization);
+  preparePage(environment.services.localization, settingsStore);
   return { ...environment, fakeNotifier };
 }

@@ -10,6 +10,7 @@ import {
   overrideLocalization,
   overrideNetwork,
   overrideNotifier,
+  overrideOpenDatabase,
   overridePhotoPicker,
   subscribeToBoth,
 } from './serviceOverrides';
@@ -53,6 +54,7 @@ export function addDevControls(
       localization: overrideLocalization(services.localization, settingsStore),
       network: overrideNetwork(services.network, settingsStore),
       notifier: overrideNotifier(services.notifier, settingsStore),
+      openDatabase: overrideOpenDatabase(services.openDatabase, settingsStore),
       photoPicker: overridePhotoPicker(services.photoPicker, settingsStore),
       widget: {
         showSnapshot(snapshot) {

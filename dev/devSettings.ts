@@ -9,6 +9,12 @@ const devSettingsSchema = z.object({
   isOffline: z.boolean().default(false),
   isCameraDenied: z.boolean().default(false),
   areNotificationsDenied: z.boolean().default(false),
+  /** The database fails to open once. */
+  shouldNextLaunchFail: z.boolean().default(false),
+  /** These three apply only to the browser preview. */
+  isNotificationPromptPending: z.boolean().default(false),
+  hasSafeAreaInsets: z.boolean().default(false),
+  fontScale: z.number().default(1),
   /** Null follows the device. */
   localeTag: z.string().nullable().default(null),
   /** Lets a browser test use its own server. */

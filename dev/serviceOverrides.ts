@@ -4,6 +4,7 @@ import type { Localization } from '@/services/localization';
 import type { Network } from '@/services/network';
 import type { Notifier } from '@/services/notifier';
 import type { PhotoPicker } from '@/services/photoPicker';
+import type { Services } from '@/services/services';
 
 import type { DevSettingsStore } from './devSettings';
 import { DAY_MS } from './fakes/FakeClock';
@@ -61,6 +62,19 @@ export function overridePhotoPicker(
     ...photoPicker,
     takePhoto: async () =>
       store.getSettings().isCameraDenied ? { status: 'denied' } : photoPicker.takePhoto(),
+  };
+}
+
+export function overrideOpenDatabase(
+  openDatabase: Services['openDatabase'],
+  store: DevSettingsStore,
+): Services['openDatabase'] {
+  let shouldFail = store.getSettings().shouldNextLaunchFail;
+  if (shouldFail) store.updateSettings({ shouldNextLaunchFail: false });
+  return () => {
+    if (!shouldFail) return openDatabase();
+    shouldFail = false;
+    throw new Error('Simulated failure to open the database');
   };
 }
 

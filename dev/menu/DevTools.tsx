@@ -1,12 +1,14 @@
 import { type ReactNode, useState } from 'react';
-import { Pressable, View } from 'react-native';
+import { Platform, Pressable, View } from 'react-native';
 
 import { Sheet } from '@/components/ui/Sheet';
 
 import type { DevEnvironment } from '../devEnvironment';
 import { DeviceControls } from './DeviceControls';
+import { DisplayControls } from './DisplayControls';
 import { MuseumControls } from './MuseumControls';
 import { NotificationBanner } from './NotificationBanner';
+import { QueryControls } from './QueryControls';
 import { WidgetPreview } from './WidgetPreview';
 
 /** A slim handle on the screen's left edge that opens the dev menu. */
@@ -31,6 +33,8 @@ export function DevTools({ environment }: { environment: DevEnvironment }): Reac
         <View className="gap-4">
           <MuseumControls environment={environment} onDone={closeMenu} />
           <DeviceControls settingsStore={environment.settingsStore} />
+          {Platform.OS === 'web' && <DisplayControls settingsStore={environment.settingsStore} />}
+          <QueryControls onDone={closeMenu} />
           {widgetSnapshot && <WidgetPreview snapshot={widgetSnapshot} />}
         </View>
       </Sheet>

@@ -21,6 +21,7 @@ export function NotificationBanner({ notifier }: { notifier: FakeNotifier }): Re
     <Pressable
       role="button"
       aria-label={`Notification: ${notification.title}`}
+      testID="dev-notification"
       className="absolute inset-x-2 top-2"
       onPress={() => {
         notifier.tapNotification(notification.reviewId);

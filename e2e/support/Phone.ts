@@ -1,5 +1,7 @@
 import type { Locator, Page } from '@playwright/test';
 
+const IDLE_FRAME_COUNT = 5;
+
 /** One installation of the app in the browser preview. */
 export class Phone {
   constructor(readonly page: Page) {}
@@ -15,6 +17,43 @@ export class Phone {
 
   async pressButton(name: string | RegExp) {
     await this.getButton(name).click();
+  }
+
+  /** Finds a button by a part of its name, since a row or card is named by all of its text. */
+  getRow(text: string): Locator {
+    return this.page.getByRole('button', { name: text }).last();
+  }
+
+  async pressRow(text: string) {
+    await this.getRow(text).click();
+  }
+
+  /** Presses a button that closes its sheet. */
+  async pressSheetButton(name: string) {
+    await this.pressButton(name);
+    await this.waitForSheetToClose();
+  }
+
+  async closeSheet() {
+    await this.page.keyboard.press('Escape');
+    await this.waitForSheetToClose();
+  }
+
+  async waitForText(text: string) {
+    await this.getText(text).waitFor();
+  }
+
+  async scrollToText(text: string) {
+    await this.getText(text).evaluate((element) => element.scrollIntoView({ block: 'center' }));
+  }
+
+  async searchFor(text: string) {
+    await this.page.getByRole('searchbox').fill(text);
+  }
+
+  async scrollDown(distance: number) {
+    await this.page.mouse.move(160, 400);
+    await this.page.mouse.wheel(0, distance);
   }
 
   async selectChip(name: string) {
@@ -46,13 +85,12 @@ export class Phone {
   /** Chooses a dev menu item that closes the menu when it is done. */
   async runDevAction(label: string) {
     await this.pressDevMenuItem(label);
-    await this.waitForDevMenuToClose();
+    await this.waitForSheetToClose();
   }
 
   async changeDevSetting(label: string) {
     await this.pressDevMenuItem(label);
-    await this.page.keyboard.press('Escape');
-    await this.waitForDevMenuToClose();
+    await this.closeSheet();
   }
 
   async restartApp() {
@@ -60,12 +98,37 @@ export class Phone {
     await this.page.getByTestId('dev-menu-handle').waitFor();
   }
 
-  private async pressDevMenuItem(label: string) {
+  async openDevMenu() {
     await this.page.getByTestId('dev-menu-handle').click();
+  }
+
+  /** Waits for consecutive frames with no DOM change, loading image or finite animation. */
+  async waitUntilIdle() {
+    await this.page.evaluate(async (requiredFrameCount) => {
+      let idleFrameCount = 0;
+      const observer = new MutationObserver(() => (idleFrameCount = 0));
+      observer.observe(document.body, { attributes: true, childList: true, subtree: true });
+      while (idleFrameCount < requiredFrameCount) {
+        await new Promise(requestAnimationFrame);
+        const isLoading = [...document.images].some((image) => !image.complete);
+        const isAnimating = document
+          .getAnimations()
+          .some(
+            ({ playState, effect }) =>
+              playState === 'running' && effect?.getTiming().iterations === 1,
+          );
+        idleFrameCount = isLoading || isAnimating ? 0 : idleFrameCount + 1;
+      }
+      observer.disconnect();
+    }, IDLE_FRAME_COUNT);
+  }
+
+  private async pressDevMenuItem(label: string) {
+    await this.openDevMenu();
     await this.getText(label).click();
   }
 
-  private async waitForDevMenuToClose() {
-    await this.page.getByRole('heading', { name: 'Dev menu' }).waitFor({ state: 'detached' });
+  private async waitForSheetToClose() {
+    await this.page.waitForFunction(() => !document.querySelector('[aria-modal]'));
   }
 }

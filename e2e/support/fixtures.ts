@@ -6,15 +6,23 @@ import { startTestServer, type TestServer } from '@/test/support/server';
 
 import { Phone } from './Phone';
 
-// Logged by react-native-web for React Navigation and the bottom sheet, and by Chromium for 4xx.
-const LIBRARY_MESSAGE_PATTERN = /^props\.pointerEvents is deprecated|^Failed to load resource/;
+const EXPECTED_MESSAGE_PREFIXES = [
+  // react-native-web, for React Navigation and the bottom sheet.
+  'props.pointerEvents is deprecated',
+  // Chromium, for a 4xx response.
+  'Failed to load resource',
+  '[Reanimated] Reduced motion setting is enabled',
+  'Error: Simulated failure',
+];
 
-interface Fixtures {
-  /** Installs the app on a new phone. Phones of one test share their test login. */
-  openPhone: (devSettings?: Partial<DevSettings>) => Promise<Phone>;
+/** Installs the app on a new phone. Phones of one test share their test login. */
+export type OpenPhone = (devSettings?: Partial<DevSettings>) => Promise<Phone>;
+
+function isUnexpectedWarning(message: string): boolean {
+  return !EXPECTED_MESSAGE_PREFIXES.some((prefix) => message.startsWith(prefix));
 }
 
-export const test = baseTest.extend<Fixtures, { server: TestServer }>({
+export const test = baseTest.extend<{ openPhone: OpenPhone }, { server: TestServer }>({
   server: [
     async ({}, provide) => {
       const server = await startTestServer();
@@ -50,7 +58,7 @@ export const test = baseTest.extend<Fixtures, { server: TestServer }>({
     });
 
     await Promise.all(contexts.map((context) => context.close()));
-    expect(warnings.filter((warning) => !LIBRARY_MESSAGE_PATTERN.test(warning))).toEqual([]);
+    expect(warnings.filter(isUnexpectedWarning)).toEqual([]);
   },
 });
 

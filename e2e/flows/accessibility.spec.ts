@@ -1,0 +1,18 @@
+import { findAxeViolations, findControlViolations } from '../support/accessibility';
+import { expect, test } from '../support/fixtures';
+import { SCENARIOS } from '../walkthrough/scenarios';
+import { runScenario } from '../walkthrough/walkthrough';
+
+test.use({ contextOptions: { reducedMotion: 'reduce' } });
+
+for (const scenario of SCENARIOS) {
+  test(`every state is accessible: ${scenario.name}`, ({ openPhone }) =>
+    runScenario(scenario, {
+      openPhone,
+      language: 'en',
+      async onState({ page }, stateName) {
+        expect.soft(await findAxeViolations(page), stateName).toEqual([]);
+        expect.soft(await findControlViolations(page), stateName).toEqual([]);
+      },
+    }));
+}

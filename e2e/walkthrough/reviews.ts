@@ -1,0 +1,29 @@
+import type { StepContext } from './walkthrough';
+
+export async function visitReviewPrompt({ phone, t, inspectState }: StepContext) {
+  await phone.pressRow(t('reviews:timing.regular'));
+  await phone.getButton(t('answers.no_regret')).waitFor();
+  await inspectState('review-prompt', { isTall: true });
+  await phone.pressButton(t('answers.no_regret'));
+}
+
+export async function visitReviewQueue({ phone, t, inspectState }: StepContext) {
+  await phone.getRow(t('reviews:timing.regular')).waitFor();
+  await inspectState('review-banner');
+  await phone.pressRow(t('reviews:timing.regular'));
+  await phone.getButton(t('reviews:prompt.answerRest')).waitFor();
+  await inspectState('review-queue', { isTall: true });
+  await phone.pressButton(t('actions.close'));
+}
+
+/** In January, the new year is empty and the review of the last exhibit is due. */
+export async function visitNextYear({ phone, t, inspectState }: StepContext) {
+  await phone.changeDevSetting('+30 days');
+  await inspectState('long-review-banner');
+  await phone.pressRow(t('reviews:timing.regular'));
+  await phone.getButton(t('answers.some_regret')).waitFor();
+  await inspectState('long-review-prompt', { isTall: true });
+  await phone.pressButton(t('answers.some_regret'));
+  await phone.openTab(t('year', { year: '2027' }));
+  await inspectState('gallery-empty-year');
+}
