@@ -4,11 +4,12 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { BellJarIllustration } from '@/components/artwork/BellJarIllustration';
+import { Wordmark } from '@/components/gallery/Wordmark';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
+import { HeaderBand } from '@/components/ui/HeaderBand';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenBody } from '@/components/ui/ScreenBody';
-import { ScreenHeader } from '@/components/ui/ScreenHeader';
 
 interface FailureScreenProps {
   cause: 'crash' | 'database';
@@ -20,7 +21,9 @@ export function FailureScreen({ cause, onRetry }: FailureScreenProps): ReactNode
   const { t } = useTranslation();
   return (
     <Screen>
-      <ScreenHeader title={t('appName')} />
+      <HeaderBand>
+        <Wordmark />
+      </HeaderBand>
       <ScreenBody>
         <EmptyState
           illustration={<BellJarIllustration icon={Landmark} />}

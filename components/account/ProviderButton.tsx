@@ -5,6 +5,7 @@ import { Text as SystemText } from 'react-native';
 import { PressableScale } from '@/components/ui/PressableScale';
 import { useTheme } from '@/components/ui/useTheme';
 import { PROVIDER_BUTTON_COLORS } from '@/constants/providerColors';
+import { MAX_COMPACT_FONT_SCALE } from '@/constants/typography';
 import type { IdentityProvider } from '@/services/identityProvider';
 
 import { ProviderLogo } from './ProviderLogo';
@@ -31,7 +32,11 @@ export function ProviderButton({ provider, onPress }: ProviderButtonProps): Reac
       onPress={onPress}
     >
       <ProviderLogo provider={provider.name} textColor={text} />
-      <SystemText className="shrink text-center font-medium" style={{ color: text, fontSize: 16 }}>
+      <SystemText
+        maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+        className="shrink text-center font-medium"
+        style={{ color: text, fontSize: 16 }}
+      >
         {label}
       </SystemText>
     </PressableScale>

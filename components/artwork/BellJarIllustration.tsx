@@ -11,7 +11,7 @@ import { createOpacityStops, GradientEllipse, GradientPath } from './gradientSha
 import { PositionedIcon } from './PositionedIcon';
 
 const VIEW_BOX_SIZE = 200;
-const SIZE_RANGE = { min: 96, max: 240 };
+const SIZE_RANGE = { min: 124, max: 240 };
 const COMPACT_SIZE_RATIO = 0.8;
 // The headers, text and buttons around the illustration, at the default font scale.
 const RESERVED_HEIGHT = 340;

@@ -53,7 +53,7 @@ export function EditExhibitForm({ exhibit, section, onSaved }: EditExhibitFormPr
           onAttach: ([attachment]) => attachment && photoMutation.mutate(attachment.uri),
           onRemove: () => updateSession({ photoId: null }),
         }}
-        savedLetGoAt={exhibit.letGoAt}
+        savedExhibit={exhibit}
         hasTitleField
         initialSection={section === 'photo' ? undefined : section}
         hasSaveFailed={saveMutation.isError || hasWriteFailed}

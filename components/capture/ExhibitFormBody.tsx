@@ -7,7 +7,7 @@ import { BottomBar } from '@/components/ui/BottomBar';
 import { Notice } from '@/components/ui/Notice';
 import type { DraftField } from '@/domain/capture/draft';
 import { findFieldSection } from '@/domain/capture/formSections';
-import type { CalendarDate } from '@/domain/dates/calendarDate';
+import type { Exhibit } from '@/domain/exhibits/exhibit';
 import { resolveCategory } from '@/domain/exhibits/exhibitInput';
 import {
   type DraftFormOptions,
@@ -37,8 +37,7 @@ export interface ExhibitFormBodyProps
   sectionState: SectionState;
   isRepeatedTap: () => boolean;
   hasSaveFailed: boolean;
-  /** Stays valid when it is still tomorrow here, as after travelling west. */
-  savedLetGoAt?: CalendarDate;
+  savedExhibit?: Exhibit;
   hasTitleField?: boolean;
   isNameAutoFocused?: boolean;
   isLocked?: boolean;
@@ -52,7 +51,7 @@ export function ExhibitFormBody({
   sectionState,
   isRepeatedTap,
   hasSaveFailed,
-  savedLetGoAt,
+  savedExhibit,
   hasTitleField,
   isNameAutoFocused,
   isLocked,
@@ -63,6 +62,8 @@ export function ExhibitFormBody({
   const { haptics } = useServices();
   const { localeTag } = useLocale();
   const localToday = useToday();
+  // A saved date stays valid when it is still tomorrow here, as after travelling west.
+  const savedLetGoAt = savedExhibit?.letGoAt;
   const today = savedLetGoAt && savedLetGoAt > localToday ? savedLetGoAt : localToday;
   const isMotionReduced = useReducedMotion();
   const scrollViewRef = useRef<ScrollView>(null);
@@ -106,7 +107,7 @@ export function ExhibitFormBody({
 
   return (
     <ExhibitFormContext
-      value={{ ...form, ...sectionState, submitDraft, fieldToReveal, revealView }}
+      value={{ ...form, ...sectionState, savedExhibit, submitDraft, fieldToReveal, revealView }}
     >
       <ScrollView ref={scrollViewRef} keyboardShouldPersistTaps="handled">
         <View

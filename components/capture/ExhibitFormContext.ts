@@ -3,6 +3,7 @@ import type { View } from 'react-native';
 
 import type { DraftField } from '@/domain/capture/draft';
 import type { FormSection } from '@/domain/capture/formSections';
+import type { Exhibit } from '@/domain/exhibits/exhibit';
 import type { DraftForm } from '@/hooks/capture/useDraftForm';
 import { useRequiredContext } from '@/hooks/useRequiredContext';
 
@@ -14,6 +15,8 @@ export interface SectionState {
 }
 
 interface ExhibitFormState extends DraftForm, SectionState {
+  /** Undefined in Capture. */
+  savedExhibit?: Exhibit;
   /** The field that blocked a save, until it has passed its view to `revealView`. */
   fieldToReveal: DraftField | null;
   revealView: (view: View) => void;

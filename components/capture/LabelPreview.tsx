@@ -22,10 +22,10 @@ export function LabelPreview({ image }: { image: ExhibitImageSource }): ReactNod
   const { t } = useTranslation('capture');
   const { titlePhrases, formatDate, formatPrice } = useLocale();
   const today = useToday();
-  const { resolvedDraft } = useExhibitForm();
+  const { resolvedDraft, savedExhibit } = useExhibitForm();
 
   const { name, editedTitle, letGoAt, priceMinor, priceCurrency } = resolvedDraft;
-  const title = editedTitle ?? generateDraftTitle(resolvedDraft, titlePhrases);
+  const title = editedTitle ?? generateDraftTitle(resolvedDraft, titlePhrases, savedExhibit);
 
   return (
     <Card className="p-1">

@@ -12,8 +12,8 @@ import { useExhibitForm } from './ExhibitFormContext';
 export function TitleField(): ReactNode {
   const { t } = useTranslation(['capture', 'common']);
   const { titlePhrases } = useLocale();
-  const { draft, resolvedDraft, setField } = useExhibitForm();
-  const generatedTitle = generateDraftTitle(resolvedDraft, titlePhrases) ?? '';
+  const { draft, resolvedDraft, savedExhibit, setField } = useExhibitForm();
+  const generatedTitle = generateDraftTitle(resolvedDraft, titlePhrases, savedExhibit) ?? '';
 
   return (
     <View className="gap-1.5">

@@ -6,8 +6,11 @@ import { useTranslation } from 'react-i18next';
 import { useSaveErrorToast } from '@/components/exhibit/useSaveErrorToast';
 import { Button } from '@/components/ui/Button';
 import { useRemovePedestal } from '@/hooks/pedestal/usePedestal';
+import { useIsJustMounted } from '@/hooks/useIsJustMounted';
 
 export function RemovePedestalButton({ exhibitId }: { exhibitId: string }): ReactNode {
+  // The second tap of a double tap on the previous screen's button reaches this one.
+  const isJustMounted = useIsJustMounted();
   const { t } = useTranslation('pedestal');
   const navigation = useNavigation();
   const removePedestal = useRemovePedestal();
@@ -16,6 +19,7 @@ export function RemovePedestalButton({ exhibitId }: { exhibitId: string }): Reac
     <Button
       label={t('useOriginal')}
       icon={Undo}
+      isDisabled={isJustMounted}
       variant="plainLight"
       onPress={() =>
         removePedestal.mutate(exhibitId, { onSuccess: () => navigation.goBack(), onError })

@@ -43,7 +43,7 @@ export function ReviewBanner(): ReactNode {
   return (
     <View className="mt-3">
       <PressableScale
-        className="flex-row items-center gap-3 rounded-card bg-primaryMuted p-2.5"
+        className={`flex-row items-center gap-3 rounded-card bg-primaryMuted ${isLargeText ? 'p-4' : 'p-2.5'}`}
         onPress={() => navigation.navigate('ReviewPrompt')}
       >
         {!isLargeText && (

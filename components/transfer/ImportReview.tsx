@@ -14,6 +14,7 @@ import type { RefusedRow } from '@/domain/csv/rowProblem';
 import { isAlreadyImported, planImport, selectExhibits } from '@/domain/transfer/importPlan';
 import { useImport, useMuseumIds } from '@/hooks/transfer/useImport';
 import type { OpenedFile } from '@/hooks/transfer/useImportFile';
+import { useIsJustMounted } from '@/hooks/useIsJustMounted';
 
 import { describeImportFailure } from './failureText';
 import { ImportPlanSummary } from './ImportPlanSummary';
@@ -35,6 +36,7 @@ export function ImportReview({
   refusedRows = [],
   children,
 }: ImportReviewProps): ReactNode {
+  const isJustMounted = useIsJustMounted();
   const { t } = useTranslation(['transfer', 'common']);
   const navigation = useNavigation();
   const { data: museumIds, isError, refetch } = useMuseumIds();
@@ -74,7 +76,7 @@ export function ImportReview({
           ) : (
             <Button
               label={count > 0 ? t('preview.confirm', { count }) : t('import.title')}
-              isDisabled={count === 0}
+              isDisabled={count === 0 || isJustMounted}
               onPress={() => exhibits && startImport({ file, exhibits, shouldRestoreDeleted })}
             />
           )}

@@ -6,6 +6,7 @@ import { BottomBar } from '@/components/ui/BottomBar';
 import { Button } from '@/components/ui/Button';
 import { ScreenBody } from '@/components/ui/ScreenBody';
 import type { TransferProgress } from '@/domain/transfer/progress';
+import { useIsJustMounted } from '@/hooks/useIsJustMounted';
 
 import { ProgressCard } from './ProgressCard';
 import { TransferHeading } from './TransferHeading';
@@ -21,6 +22,7 @@ export function TransferProgressView({
   progress,
   onCancel,
 }: TransferProgressViewProps): ReactNode {
+  const isJustMounted = useIsJustMounted();
   const { t } = useTranslation(['transfer', 'common']);
   return (
     <ScreenBody
@@ -30,7 +32,7 @@ export function TransferProgressView({
             variant="outline"
             label={t('common:actions.cancel')}
             onPress={onCancel}
-            isDisabled={progress?.phase === 'saving'}
+            isDisabled={isJustMounted || progress?.phase === 'saving'}
           />
         </BottomBar>
       }

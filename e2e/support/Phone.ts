@@ -1,4 +1,4 @@
-import type { Locator, Page } from '@playwright/test';
+import { expect, type Locator, type Page } from '@playwright/test';
 
 const IDLE_FRAME_COUNT = 5;
 
@@ -41,6 +41,11 @@ export class Phone {
 
   async waitForText(text: string) {
     await this.getText(text).waitFor();
+  }
+
+  /** Waits until the button is enabled. */
+  async waitForButton(name: string) {
+    await expect(this.getButton(name)).toBeEnabled();
   }
 
   async scrollToText(text: string) {

@@ -13,7 +13,12 @@ export default async function buildPreview(config: FullConfig) {
     (key) => localStorage.setItem(key, '{"isOffline":true}'),
     DEV_SETTINGS_KEY,
   );
-  await page.goto('/', { timeout: BUILD_TIMEOUT_MS });
+  const [bundleResponse] = await Promise.all([
+    page.waitForResponse(/\.bundle/, { timeout: BUILD_TIMEOUT_MS }),
+    page.goto('/', { timeout: BUILD_TIMEOUT_MS }),
+  ]);
+  if (!bundleResponse.ok())
+    throw new Error(`Metro failed to build: ${await bundleResponse.text()}`);
   await page.getByTestId('dev-menu-handle').waitFor({ timeout: BUILD_TIMEOUT_MS });
   await browser.close();
 }

@@ -14,7 +14,7 @@ const TEN_DIGIT_PRICES = {
 async function addPhoto({ phone, t }: StepContext, photoName: string) {
   await phone.pressButton(t('capture:photo.add'));
   await phone.pickFiles(t('capture:sources.camera'), getSamplePhotoPath(photoName));
-  await phone.getButton(t('capture:photo.replace')).waitFor();
+  await phone.waitForButton(t('capture:photo.replace'));
 }
 
 export async function visitCapture(context: StepContext) {
@@ -116,7 +116,7 @@ export async function visitBatchCapture({ phone, t, inspectState }: StepContext)
   await phone.pressButton(t('actions.capture'));
   await phone.pressButton(t('capture:photo.add'));
   await phone.pickFiles(new RegExp(t('capture:sources.library')), photoPaths);
-  await phone.getButton(t('capture:photo.replace')).waitFor();
+  await phone.waitForButton(t('capture:photo.replace'));
   await phone.selectChip(t('reasons.no_space'));
   await inspectState('capture-batch');
   await phone.pressButton(t('capture:queue.saveRest'));

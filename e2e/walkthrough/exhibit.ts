@@ -17,6 +17,7 @@ export async function visitPedestal({ phone, t, getSampleName, inspectState }: S
   await inspectState('detail-pedestal', { isTall: true });
   await phone.pressButton(t('detail:viewPedestal'));
   await phone.page.getByRole('img', { name: t('pedestal:cutoutLabel', { name }) }).waitFor();
+  await phone.waitForButton(t('pedestal:useOriginal'));
   await inspectState('pedestal');
   await phone.pressButton(t('detail:viewPhoto'));
   await inspectState('photo-viewer');
@@ -37,6 +38,7 @@ export async function visitLongPedestal(context: StepContext) {
   await phone.fillField(t('fields.name'), createLongText(language, 80));
   await phone.pressButton(t('actions.save'));
   await phone.pressButton(t('detail:viewPedestal'));
+  await phone.waitForButton(t('pedestal:useOriginal'));
   await inspectState('long-pedestal');
 
   await phone.pressButton(t('pedestal:adjust.title'));
@@ -57,6 +59,7 @@ export async function visitPendingPedestal({ phone, t, getSampleName, inspectSta
   await phone.closeSheet();
   await phone.pressButton(t('detail:putOnPedestal'));
   await phone.waitForText(t('pedestal:failure.title'));
+  await phone.waitForButton(t('pedestal:useOriginal'));
   await inspectState('pedestal-offline');
   await phone.pressButton(t('actions.close'));
   await phone.pressButton(t('actions.back'));

@@ -2,7 +2,7 @@ import type { StepContext } from './walkthrough';
 
 export async function visitReviewPrompt({ phone, t, inspectState }: StepContext) {
   await phone.pressRow(t('reviews:timing.regular'));
-  await phone.getButton(t('answers.no_regret')).waitFor();
+  await phone.waitForButton(t('answers.no_regret'));
   await inspectState('review-prompt', { isTall: true });
   await phone.pressButton(t('answers.no_regret'));
 }
@@ -11,7 +11,7 @@ export async function visitReviewQueue({ phone, t, inspectState }: StepContext) 
   await phone.getRow(t('reviews:timing.regular')).waitFor();
   await inspectState('review-banner');
   await phone.pressRow(t('reviews:timing.regular'));
-  await phone.getButton(t('reviews:prompt.answerRest')).waitFor();
+  await phone.waitForButton(t('reviews:prompt.answerRest'));
   await inspectState('review-queue', { isTall: true });
   await phone.pressButton(t('actions.close'));
 }
@@ -21,7 +21,7 @@ export async function visitNextYear({ phone, t, inspectState }: StepContext) {
   await phone.changeDevSetting('+30 days');
   await inspectState('long-review-banner');
   await phone.pressRow(t('reviews:timing.regular'));
-  await phone.getButton(t('answers.some_regret')).waitFor();
+  await phone.waitForButton(t('answers.some_regret'));
   await inspectState('long-review-prompt', { isTall: true });
   await phone.pressButton(t('answers.some_regret'));
   await phone.openTab(t('year', { year: '2027' }));

@@ -17,7 +17,7 @@ export async function visitArchiveImport({ phone, t, inspectState }: StepContext
   await inspectState('import-error');
 
   await phone.pickFiles(t('transfer:import.chooseAnother'), ARCHIVE_PATH);
-  await phone.waitForText(t('transfer:preview.heading', { count: 3 }));
+  await phone.waitForButton(t('transfer:preview.confirm', { count: 3 }));
   await inspectState('import-archive-preview');
   await phone.pressButton(t('transfer:preview.confirm', { count: 3 }));
   await phone.waitForText(t('transfer:import.doneHint'));
@@ -39,7 +39,7 @@ export async function visitExportProgress({ phone, t, inspectState }: StepContex
   const resumeRequests = await stallRequests(phone, '**/media/*');
   await phone.pressButton(t('account:export'));
   await phone.pressButton(t('transfer:export.start'));
-  await phone.waitForText(t('transfer:export.running'));
+  await phone.waitForButton(t('actions.cancel'));
   await inspectState('export-progress');
   await phone.pressButton(t('actions.cancel'));
   resumeRequests();
@@ -65,7 +65,7 @@ export async function visitCsvImport({ phone, t, getSampleName, inspectState }: 
 
   await phone.pressButton(t('transfer:mapping.continue'));
   await phone.page.getByRole('radio', { name: /nov|11[月월/]/i }).click();
-  await phone.waitForText(t('transfer:preview.heading', { count: 2 }));
+  await phone.waitForButton(t('transfer:preview.confirm', { count: 2 }));
   await inspectState('import-csv-preview', { isTall: true });
   await phone.pressButton(t('transfer:preview.confirm', { count: 2 }));
   await phone.pressButton(t('transfer:import.openGallery'));
