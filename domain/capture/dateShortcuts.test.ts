@@ -1,4 +1,4 @@
-import { listDateShortcuts } from './dateShortcuts';
+import { listDateShortcuts, shouldLastUseFollow } from './dateShortcuts';
 
 describe('listDateShortcuts', () => {
   it.each([
@@ -11,4 +11,20 @@ describe('listDateShortcuts', () => {
 
     expect(shortcuts.map((shortcut) => shortcut.date)).toEqual(expectedDates);
   });
+});
+
+describe('shouldLastUseFollow', () => {
+  it.each([
+    ['2026-06-15', '2025-06-15', true],
+    ['2026-06-15', '2026-06-20', false],
+    ['2026-06-14', '2025-06-15', false],
+    [null, '2025-06-15', false],
+  ])(
+    'for a last use on %s, moving the let-go date from 2026-06-15 to %s is %s',
+    (lastUsedAt, nextLetGoAt, expected) => {
+      expect(shouldLastUseFollow({ lastUsedAt, letGoAt: '2026-06-15' }, nextLetGoAt)).toBe(
+        expected,
+      );
+    },
+  );
 });

@@ -1,4 +1,5 @@
 import { addDays, addYears, type CalendarDate } from '@/domain/dates/calendarDate';
+import type { Lifecycle } from '@/domain/exhibits/lifecycle';
 import type { DateField } from '@/domain/exhibits/validation';
 
 interface DateShortcut {
@@ -27,4 +28,12 @@ export function listDateShortcuts(
         oneYearAgo,
       ];
   }
+}
+
+/** "Used until the end" is chosen above the let-go date, and still holds when that moves earlier. */
+export function shouldLastUseFollow(
+  { lastUsedAt, letGoAt }: Pick<Lifecycle, 'lastUsedAt' | 'letGoAt'>,
+  nextLetGoAt: CalendarDate,
+): boolean {
+  return lastUsedAt === letGoAt && nextLetGoAt < letGoAt;
 }

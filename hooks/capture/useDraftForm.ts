@@ -2,6 +2,7 @@ import { revalidateLogic, useForm, useSelector } from '@tanstack/react-form';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { shouldLastUseFollow } from '@/domain/capture/dateShortcuts';
 import { areDraftsEqual, type Draft, DRAFT_FIELDS, type DraftField } from '@/domain/capture/draft';
 import {
   createInputSchema,
@@ -74,14 +75,19 @@ export function useDraftForm({
   useEffect(() => void form.validate('change'), [form, photoId, today]);
 
   const draft = useSelector(form.store, (state) => state.values);
+  const resolvedDraft = resolveDraft(draft, draftContext);
   const issuesByField = useSelector(form.store, (state) => state.errorMap.onDynamic);
   return {
     draft,
-    resolvedDraft: resolveDraft(draft, draftContext),
+    resolvedDraft,
     isPristine: areDraftsEqual(draft, defaultValues),
     getError: (field) => issuesByField?.[field]?.[0]?.message,
     setField(field: DraftField, value: Draft[DraftField]) {
       form.setFieldValue(field, value);
+      const { letGoAt } = form.state.values;
+      if (letGoAt !== null && shouldLastUseFollow(resolvedDraft, letGoAt)) {
+        form.setFieldValue('lastUsedAt', letGoAt);
+      }
       onDraftChange(form.state.values);
     },
     submitDraft: (scope) => void form.handleSubmit({ scope }),
