@@ -11,8 +11,10 @@ import {
   shareFiles,
   takePhoto,
 } from '../support/exhibitForm';
+import { buildPullResponse, mockApi } from '../support/mockApi';
 import { addPickedPhoto } from '../support/photos';
 import { createTestServices, flushUpdates, renderApp } from '../support/renderApp';
+import { emitDeviceEvent } from '../support/reviews';
 
 let services;
 beforeEach(async () => {
@@ -201,4 +203,19 @@ describe('shares', () => {
     expect(listSavedExhibits(services)).toMatchObject([{ name: 'Mug', photoRemoteId: null }]);
     expect(screen.getByText('2 of 2')).toBeOnTheScreen();
   });
+});
+
+it('drops a shared photo when the museum is deleted on another device', async () => {
+  await services.tokenStore.writeToken('token');
+  await renderApp(services);
+  await shareFiles(services, [buildSharedPhoto(services)]);
+  mockApi({
+    'GET /sync': jest
+      .fn(() => ({ status: 200, data: buildPullResponse() }))
+      .mockReturnValueOnce({ status: 410, data: { code: 'account_deleted', message: 'Deleted' } }),
+  });
+
+  await emitDeviceEvent(() => services.network.setOnline(true));
+
+  expect(screen.queryByLabelText('Remove the photo', { includeHiddenElements: true })).toBeNull();
 });
