@@ -4,6 +4,7 @@ import { toJsonTable } from '@/database/bulkStatements';
 import type { Database } from '@/database/database';
 import { exhibits, tombstones } from '@/database/schema';
 import type { ExhibitRecord, Tombstone } from '@/domain/exhibits/exhibit';
+import { refreshGeneratedValues } from '@/domain/exhibits/refreshGeneratedValues';
 import type { Review } from '@/domain/reviews/review';
 import type { Settings } from '@/domain/settings/settings';
 import { getRetainedFiles, MEDIA_FIELDS } from '@/domain/sync/media';
@@ -64,7 +65,7 @@ export function storePulledExhibits(
   storeExhibits(
     database,
     replacements.map((record) => ({
-      ...record,
+      ...refreshGeneratedValues(record),
       ...getRetainedFiles(localMedia.get(record.id), record),
     })),
   );

@@ -1,4 +1,5 @@
 import type { Database } from '@/database/database';
+import { isLinked } from '@/domain/sync/account';
 import type { SyncPhase, SyncStatus } from '@/domain/sync/syncStatus';
 import { hasRefusedRecords, hasUnsyncedChanges } from '@/repositories/backupRepository';
 import {
@@ -38,6 +39,8 @@ export function readSyncStatus(
   function getPhase(): SyncPhase {
     if (account?.isSignInNeeded) return 'sign_in_needed';
     if (!network.isOnline()) return 'offline';
+    const isFirstLinkedSync = lastSyncedAt === null && links !== null && isLinked(links);
+    if (isFirstLinkedSync && tasks.records.isRunning) return 'restoring';
     const taskPhase = getTaskPhase(scheduler);
     if (taskPhase !== null) return taskPhase;
     if (hasRefusedRecords(database)) return 'refused';

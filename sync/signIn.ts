@@ -1,5 +1,5 @@
 import type { SignInResult } from '@/domain/sync/account';
-import { accountState } from '@/repositories/syncStateRepository';
+import { accountState, lastSyncedAtState } from '@/repositories/syncStateRepository';
 import type { IdentityProvider } from '@/services/identityProvider';
 
 import { toAccountFailure } from './accountFailure';
@@ -36,6 +36,7 @@ async function acceptLink(
   { token, ownerId, linkedProviders, hasRecoveryCode }: LinkResponse,
 ): Promise<void> {
   await tokenStore.writeToken(token);
+  if (accountState.read(database)?.ownerId !== ownerId) lastSyncedAtState.clear(database);
   accountState.write(database, {
     ownerId,
     linkedProviders,

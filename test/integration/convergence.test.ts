@@ -11,7 +11,8 @@ const SCHEDULE_COUNT = Number(process.env.SCHEDULE_COUNT ?? 10);
 const FIRST_SEED = Number(process.env.SCHEDULE_SEED ?? 1);
 const SEEDS = Array.from({ length: SCHEDULE_COUNT }, (_, index) => FIRST_SEED + index);
 
-const server = setUpTestServer();
+// A request that overlaps a sign-in merge gets an expected 503, which the server would log.
+const server = setUpTestServer({ LOG_LEVEL: 'silent' });
 
 function readMuseum({ database, listExhibits }: TestDevice) {
   const exhibitIds = listExhibits().map(({ id }) => id);

@@ -55,6 +55,17 @@ it('polls with one request when nothing has changed', async () => {
   expect(routes).toEqual(['GET /sync']);
 });
 
+it('titles an exhibit with the name from one device and the reason from another', async () => {
+  const { first, second, id } = await createSharedExhibit();
+  first.editExhibit(id, { name: 'Blender' });
+  second.editExhibit(id, { reasonCode: 'duplicate' });
+
+  await syncInOrder(first, second, first);
+
+  expect(first.findExhibit(id)?.title).toBe('Blender, one of two');
+  expect(second.findExhibit(id)?.title).toBe('Blender, one of two');
+});
+
 describe('a number conflict', () => {
   it.each(['earlier', 'later'] as const)(
     'is won by the earlier exhibit when the %s one syncs first',

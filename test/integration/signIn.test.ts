@@ -112,6 +112,18 @@ describe('a recovery code', () => {
     expect(device.engine.getStatus().hasRecoveryCode).toBe(true);
   });
 
+  it('reports a restore before the first page arrives', async () => {
+    const recoveryCode = await createRecoveryCode(await createTestDevice(server));
+    const device = await createTestDevice(server);
+    await device.sync();
+
+    await device.engine.restoreWithRecoveryCode(recoveryCode);
+    const { phase } = device.engine.getStatus();
+    await device.waitUntilIdle();
+
+    expect(phase).toBe('restoring');
+  });
+
   it('is refused once it has been replaced', async () => {
     const owner = await createTestDevice(server);
     const replacedCode = await createRecoveryCode(owner);

@@ -13,7 +13,11 @@ export function readGroupVersions(device: TestDevice): Map<string, string> {
 
   for (const exhibit of device.listExhibits()) {
     for (const { name, fields } of FIELD_GROUPS) {
-      const values = fields.map((field) => exhibit[field]);
+      // A pull derives a generated title or category from the merged groups.
+      const isGenerated =
+        (name === 'title' && !exhibit.isTitleEdited) ||
+        (name === 'category' && !exhibit.isCategoryEdited);
+      const values = isGenerated ? [] : fields.map((field) => exhibit[field]);
       setVersion(`${exhibit.id} ${name}`, ...values, exhibit.editedAt[name]);
     }
   }
