@@ -14,7 +14,11 @@ export function PatternsHeadline({ patterns }: { patterns: Patterns }): ReactNod
       <Text variant="label" tone="emphasis" className="text-center">
         {t('coverage', { count: patterns.exhibitCount })}
       </Text>
-      <Text role="heading" variant="headline" className="text-center">
+      <Text
+        role="heading"
+        variant="headline"
+        className="w-full max-w-[350px] self-center text-center"
+      >
         <Trans
           t={t}
           i18nKey={`headline.${findMostCommonReason(patterns.reasonCounts) ?? 'tie'}`}

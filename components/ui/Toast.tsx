@@ -41,7 +41,7 @@ export function Toast({ message, action, onHide }: ToastProps): ReactNode {
           paddingHorizontal: 16,
           borderRadius: RADII.card,
           borderWidth: 1,
-          borderColor: colors.pedestalControl,
+          borderColor: colors.borderStrong,
           backgroundColor: colors.pedestalBackground,
           boxShadow: shadows.floating,
         }}

@@ -16,6 +16,9 @@ import type { Exhibit } from '@/domain/exhibits/exhibit';
 import { layOutFeaturedExhibits } from './featuredLayout';
 import { FeaturedObject } from './FeaturedObject';
 
+// In a narrower column, the name is set smaller so that a long word does not break.
+const NARROW_COLUMN_WIDTH = 100;
+
 interface FeaturedStageProps {
   exhibits: readonly Exhibit[];
   width: number;
@@ -87,12 +90,12 @@ export function FeaturedStage({
               className="text-center"
             />
             <Text
-              variant="cardTitle"
+              variant={columnWidth < NARROW_COLUMN_WIDTH ? 'footnote' : 'cardTitle'}
               tone="onPedestal"
               numberOfLines={2}
               allowFontScaling={allowFontScaling}
               maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
-              className="px-1 pt-0.5 text-center"
+              className="px-0.5 pt-0.5 text-center"
             >
               {name}
             </Text>

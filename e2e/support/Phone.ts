@@ -115,6 +115,9 @@ export class Phone {
       observer.observe(document.body, { attributes: true, childList: true, subtree: true });
       while (idleFrameCount < requiredFrameCount) {
         await new Promise(requestAnimationFrame);
+        // A lazy image that is out of view would never complete.
+        for (const image of document.querySelectorAll('img[loading]'))
+          image.removeAttribute('loading');
         const isLoading = [...document.images].some((image) => !image.complete);
         const isAnimating = document
           .getAnimations()
