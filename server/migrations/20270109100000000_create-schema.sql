@@ -106,6 +106,8 @@ CREATE INDEX exhibits_photo_index ON exhibits (owner_id, photo_remote_id)
   WHERE photo_remote_id IS NOT NULL;
 CREATE INDEX exhibits_cutout_index ON exhibits (owner_id, cutout_remote_id)
   WHERE cutout_remote_id IS NOT NULL;
+-- Every push of reviews looks for their deleted exhibits.
+CREATE INDEX exhibits_tombstone_index ON exhibits (owner_id, id) WHERE deleted_at IS NOT NULL;
 
 CREATE TABLE reviews (
   owner_id uuid NOT NULL REFERENCES owners ON DELETE CASCADE,
