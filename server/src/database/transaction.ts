@@ -12,7 +12,8 @@ export async function withTransaction<Result>(
     await client.query('COMMIT');
     return result;
   } catch (error) {
-    await client.query('ROLLBACK');
+    // ROLLBACK fails only on a lost connection, which rolls back too. `error` has the cause.
+    await client.query('ROLLBACK').catch(() => undefined);
     throw error;
   } finally {
     client.release();

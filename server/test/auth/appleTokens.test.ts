@@ -14,7 +14,7 @@ afterEach(() =>
   ),
 );
 
-async function signInWithApple(isAppleAvailable = true) {
+async function signInWithApple({ isAppleAvailable = true } = {}) {
   const { appleClient, publicKey, state } = await startMockApple();
   const client = await createClient(await server.buildInstance({ appleClient }));
   state.isAvailable = isAppleAvailable;
@@ -45,7 +45,7 @@ it("signs the client secret with the team's key", async () => {
 });
 
 it('signs in although the exchange fails', async () => {
-  const { response } = await signInWithApple(false);
+  const { response } = await signInWithApple({ isAppleAvailable: false });
 
   expect(response.json().linkedProviders).toEqual(['apple']);
 });

@@ -19,12 +19,12 @@ export interface IdentityVerifier {
   ): Promise<Identity>;
 }
 
-function createRefusal(reason: string): ApiError {
+function createInvalidTokenError(reason: string): ApiError {
   return new ApiError('invalid_identity', `Invalid identityToken: ${reason}`);
 }
 
 /** An unknown key id refuses the token. Any other key set failure says nothing about the token. */
-function reportOutages(provider: IdentityProvider, keySet: JWTVerifyGetKey): JWTVerifyGetKey {
+function mapKeySetErrors(provider: IdentityProvider, keySet: JWTVerifyGetKey): JWTVerifyGetKey {
   return async (header, token) => {
     try {
       return await keySet(header, token);
@@ -45,7 +45,7 @@ export function createIdentityVerifier(
 ): IdentityVerifier {
   async function verifyClaims(provider: IdentityProvider, token: string): Promise<JWTPayload> {
     try {
-      const { payload } = await jwtVerify(token, reportOutages(provider, keySets[provider]), {
+      const { payload } = await jwtVerify(token, mapKeySetErrors(provider, keySets[provider]), {
         algorithms: ['RS256'],
         issuer: ISSUERS[provider],
         audience: audiences[provider],
@@ -53,20 +53,20 @@ export function createIdentityVerifier(
       });
       return payload;
     } catch (error) {
-      throw error instanceof errors.JOSEError ? createRefusal(error.message) : error;
+      throw error instanceof errors.JOSEError ? createInvalidTokenError(error.message) : error;
     }
   }
 
   return {
     async verifyToken(provider, identityToken, expectedNonce): Promise<Identity> {
       if (audiences[provider].length === 0) {
-        throw createRefusal(`no audience is configured for ${provider}`);
+        throw createInvalidTokenError(`no audience is configured for ${provider}`);
       }
       const { sub: subject, nonce } = await verifyClaims(provider, identityToken);
-      if (!subject) throw createRefusal('missing required "sub" claim');
+      if (!subject) throw createInvalidTokenError('missing required "sub" claim');
       // Google's native sign-in library cannot set a nonce.
       if (provider === 'apple' && nonce !== expectedNonce) {
-        throw createRefusal('unexpected "nonce" claim value');
+        throw createInvalidTokenError('unexpected "nonce" claim value');
       }
       return { provider, subject };
     },
