@@ -1,12 +1,9 @@
 import type { RefObject } from 'react';
 import type { View } from 'react-native';
 
-export interface PixelSize {
-  width: number;
-  height: number;
-}
+import type { Size } from '@/domain/geometry/size';
 
 export interface ViewCapture {
   /** Renders the view to a temporary PNG file of `size` and returns its URI. */
-  capturePng: (viewRef: RefObject<View | null>, size: PixelSize) => Promise<string>;
+  capturePng: (viewRef: RefObject<View | null>, size: Size) => Promise<string>;
 }

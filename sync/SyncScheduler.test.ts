@@ -28,7 +28,7 @@ afterEach(() => {
   jest.restoreAllMocks();
 });
 
-/** Starts the engine, lets its first sync finish and forgets that sync's requests. */
+/** Starts the engine, lets its first sync finish and clears the recorded requests. */
 async function startEngine() {
   const stopEngine = device.engine.start();
   await jest.advanceTimersByTimeAsync(0);

@@ -10,7 +10,7 @@ import { hasPendingPedestalRequests } from '@/repositories/pedestalQueueReposito
 
 import { type ChangeBatcher, createChangeBatcher } from './changeBatcher';
 import { downloadMissingMedia } from './downloadMedia';
-import { hasErrorCode, RequestError } from './requestError';
+import { ENDED_SESSION_CODES, hasErrorCode, RequestError } from './requestError';
 import { ScheduledTask } from './ScheduledTask';
 import { sendPedestalRequests } from './sendPedestalRequests';
 import { readSession, withSession } from './session';
@@ -67,7 +67,9 @@ export class SyncScheduler {
   start(): () => void {
     const { appLifecycle, network } = this.context;
     const unsubscribeFunctions = [
-      this.changes.subscribe(({ origin }) => origin === 'user' && this.handleUserChange()),
+      this.changes.subscribe(({ origin }) => {
+        if (origin === 'user') this.handleUserChange();
+      }),
       appLifecycle.subscribeToForeground(() => void this.syncNow()),
       network.subscribe(() => this.handleNetworkChange()),
     ];
@@ -140,7 +142,7 @@ export class SyncScheduler {
       } catch (error) {
         // Reconnecting, or the end of an account action, restarts the task.
         if (hasErrorCode(error, ['offline', 'cancelled', 'sign_in_needed'])) return;
-        if (hasErrorCode(error, ['unauthorized', 'account_deleted'])) {
+        if (hasErrorCode(error, ENDED_SESSION_CODES)) {
           // Only the records task may replace the session.
           this.tasks.records.scheduleRun(SAVE_DEBOUNCE_MS);
         } else if (!(error instanceof RequestError)) reportError(error);

@@ -22,7 +22,7 @@ export async function createRecoveryCode(context: SyncContext): Promise<Recovery
   return { status: 'created', recoveryCode };
 }
 
-/** Forgets an owner that this device cannot sign in to. The next sync creates a new one. */
+/** Clears an account that this device cannot sign in to. The next sync creates a new owner. */
 export async function startNewBackup({ database }: SyncContext): Promise<void> {
   if (!accountState.read(database)?.isSignInNeeded) return;
   lastSyncedAtState.clear(database);

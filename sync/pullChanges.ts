@@ -1,4 +1,5 @@
 import type { Database } from '@/database/database';
+import { yieldToEventLoop } from '@/lib/yieldToEventLoop';
 import { enqueueAllRecords } from '@/repositories/outboxRepository';
 import { requestHeldCutouts } from '@/repositories/pedestalQueueRepository';
 import {
@@ -7,9 +8,10 @@ import {
   storePulledSettings,
   storePulledTombstones,
 } from '@/repositories/pullRepository';
-import { accountState, cursorState } from '@/repositories/syncStateRepository';
+import { cursorState } from '@/repositories/syncStateRepository';
 
 import { fetchPage, type Schemas } from './api';
+import { storeAccount } from './session';
 import type { Session } from './syncContext';
 
 type Page = Schemas['PullResponse'];
@@ -20,13 +22,7 @@ function storePage(database: Database, page: Page): { hasNewMedia: boolean } {
     requestHeldCutouts(database);
   }
 
-  const { ownerId, linkedProviders, hasRecoveryCode } = page;
-  accountState.write(database, {
-    ownerId,
-    linkedProviders,
-    hasRecoveryCode,
-    isSignInNeeded: false,
-  });
+  storeAccount(database, page);
   cursorState.write(database, page.cursor);
 
   const tombstones = page.exhibits.filter((exhibit) => exhibit.deletedAt !== null);
@@ -35,10 +31,6 @@ function storePage(database: Database, page: Page): { hasNewMedia: boolean } {
   storePulledReviews(database, page.reviews);
   if (page.settings) storePulledSettings(database, page.settings);
   return storePulledExhibits(database, liveExhibits);
-}
-
-function yieldToEventLoop(): Promise<void> {
-  return new Promise((resolve) => setTimeout(resolve));
 }
 
 /** Stores every page after the cursor, each with its own cursor in one transaction. */

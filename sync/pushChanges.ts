@@ -1,4 +1,5 @@
 import type { Database } from '@/database/database';
+import { splitIntoBatches } from '@/lib/splitIntoBatches';
 import {
   completeEntries,
   findQueuedIds,
@@ -67,11 +68,8 @@ async function pushBatch(session: Session, entries: OutboxEntry[]): Promise<void
 /** Pushes the entries that the outbox has when it is called. Returns their count. */
 export async function pushChanges(session: Session): Promise<number> {
   const entries = listPendingEntries(session.database);
-  const [firstBatch, ...otherBatches] = Array.from(
-    { length: Math.ceil(entries.length / MAX_BATCH_SIZE) },
-    (_, index) => entries.slice(index * MAX_BATCH_SIZE, (index + 1) * MAX_BATCH_SIZE),
-  );
-  // The first batch has the highest numbers, so no other may overtake it.
+  const [firstBatch, ...otherBatches] = splitIntoBatches(entries, MAX_BATCH_SIZE);
+  // The first batch has the highest numbers, so it must commit before any other.
   if (firstBatch) await pushBatch(session, firstBatch);
   await runConcurrently(otherBatches, PUSH_CONCURRENCY, (batch) => pushBatch(session, batch));
   return entries.length;

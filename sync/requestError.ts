@@ -11,6 +11,8 @@ export type ErrorBody = Partial<ErrorResponse> | null;
 export type RequestErrorCode =
   ErrorResponse['code'] | 'offline' | 'sign_in_needed' | 'cancelled' | 'timeout' | 'unreachable';
 
+export const ENDED_SESSION_CODES: readonly RequestErrorCode[] = ['unauthorized', 'account_deleted'];
+
 export class RequestError extends Error {
   readonly code: RequestErrorCode;
   /** 0 when the response has no `Retry-After`. */

@@ -59,7 +59,8 @@ async function sendRemoval(session: Session, request: QueuedPedestalRequest): Pr
 export async function sendPedestalRequests(session: Session): Promise<void> {
   let request = findNextPedestalRequest(session.database);
   while (request !== null) {
-    await (request.action === 'create' ? sendCreation : sendRemoval)(session, request);
+    if (request.action === 'create') await sendCreation(session, request);
+    else await sendRemoval(session, request);
     session.onMuseumChange();
     session.onOutboxChange();
     request = findNextPedestalRequest(session.database);

@@ -1,10 +1,24 @@
-import { isLinked } from '@/domain/sync/account';
+import type { Database } from '@/database/database';
+import { type Account, isLinked } from '@/domain/sync/account';
 import { accountState } from '@/repositories/syncStateRepository';
 
 import { createAnonymousSession } from './api';
 import { eraseMuseum } from './eraseMuseum';
-import { hasErrorCode, RequestError } from './requestError';
+import { ENDED_SESSION_CODES, hasErrorCode, RequestError } from './requestError';
 import type { Session, SyncContext } from './syncContext';
+
+/** Stores the owner of a session that the server has just accepted. */
+export function storeAccount(
+  database: Database,
+  { ownerId, linkedProviders, hasRecoveryCode }: Omit<Account, 'isSignInNeeded'>,
+): void {
+  accountState.write(database, {
+    ownerId,
+    linkedProviders,
+    hasRecoveryCode,
+    isSignInNeeded: false,
+  });
+}
 
 /** Rejects with the code `sign_in_needed` when this device has no session. */
 export async function readSession(context: SyncContext): Promise<Session> {
@@ -31,12 +45,7 @@ export async function openSession(context: SyncContext): Promise<Session> {
   // The cursor of a previous owner stays, so that the next pull answers `requiresFullSync`.
   const { ownerId, token } = await createAnonymousSession(context);
   await tokenStore.writeToken(token);
-  accountState.write(database, {
-    ownerId,
-    linkedProviders: [],
-    hasRecoveryCode: false,
-    isSignInNeeded: false,
-  });
+  storeAccount(database, { ownerId, linkedProviders: [], hasRecoveryCode: false });
   return { ...context, token };
 }
 
@@ -48,7 +57,7 @@ export async function withSession<Result>(
   try {
     return await action(await openSession(context));
   } catch (error) {
-    if (!hasErrorCode(error, ['unauthorized', 'account_deleted'])) throw error;
+    if (!hasErrorCode(error, ENDED_SESSION_CODES)) throw error;
     if (error.code === 'unauthorized') await context.tokenStore.deleteToken();
     else await eraseMuseum(context, { hasDeletionNotice: true });
     return action(await openSession(context));

@@ -4,8 +4,8 @@ import type { IdentityProvider } from '@/services/identityProvider';
 
 import { toAccountFailure } from './accountFailure';
 import { createAnonymousSession, linkSession, type Schemas } from './api';
-import { hasErrorCode, RequestError } from './requestError';
-import { openSession } from './session';
+import { ENDED_SESSION_CODES, hasErrorCode, RequestError } from './requestError';
+import { openSession, storeAccount } from './session';
 import type { SyncContext, SyncServices } from './syncContext';
 import type { SyncScheduler } from './SyncScheduler';
 
@@ -33,16 +33,11 @@ async function getLinkToken(context: SyncContext): Promise<string> {
 
 async function acceptLink(
   { database, tokenStore }: SyncContext,
-  { token, ownerId, linkedProviders, hasRecoveryCode }: LinkResponse,
+  link: LinkResponse,
 ): Promise<void> {
-  await tokenStore.writeToken(token);
-  if (accountState.read(database)?.ownerId !== ownerId) lastSyncedAtState.clear(database);
-  accountState.write(database, {
-    ownerId,
-    linkedProviders,
-    hasRecoveryCode,
-    isSignInNeeded: false,
-  });
+  await tokenStore.writeToken(link.token);
+  if (accountState.read(database)?.ownerId !== link.ownerId) lastSyncedAtState.clear(database);
+  storeAccount(database, link);
 }
 
 export function createSignInActions(
@@ -74,7 +69,7 @@ export function createSignInActions(
     try {
       return await attemptLink(createRequest);
     } catch (error) {
-      if (!hasErrorCode(error, ['unauthorized', 'account_deleted'])) return toAccountFailure(error);
+      if (!hasErrorCode(error, ENDED_SESSION_CODES)) return toAccountFailure(error);
       // A sync replaces the ended session. The nonce depends on the token, so the prompt repeats.
       await scheduler.syncNow();
       return attemptLink(createRequest).catch(toAccountFailure);

@@ -47,7 +47,7 @@ async function uploadPhoto(session: Session, upload: PhotoUpload): Promise<void>
   completePhotoUpload(database, upload);
 }
 
-/** Reads the queue again after every few photos, so that a new photo overtakes a backlog. */
+/** Reads the queue again after every few photos, so that a new photo precedes a backlog. */
 export async function uploadPhotos(session: Session): Promise<void> {
   let uploads = listReadyPhotoUploads(session.database, UPLOAD_CONCURRENCY);
   while (uploads.length > 0) {

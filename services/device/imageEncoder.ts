@@ -1,12 +1,13 @@
 import { ImageManipulator, type ImageManipulatorContext, SaveFormat } from 'expo-image-manipulator';
 
+import type { Size } from '@/domain/geometry/size';
+
 import { type ImageEncoder, UnreadableImageError } from '../imageEncoder';
-import type { PixelSize } from '../viewCapture';
 
 const JPEG_QUALITY = 0.85;
 
 /** Both platforms apply the EXIF orientation as they decode, so this is the upright size. */
-async function decodeSize(context: ImageManipulatorContext, sourceUri: string): Promise<PixelSize> {
+async function decodeSize(context: ImageManipulatorContext, sourceUri: string): Promise<Size> {
   const image = await context.renderAsync().catch((error: unknown) => {
     throw new UnreadableImageError(sourceUri, error);
   });

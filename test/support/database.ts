@@ -12,9 +12,9 @@ export async function openMemoryDatabase(bytes?: Uint8Array) {
   return drizzle(new sqlJs.Database(bytes));
 }
 
-export async function createTestDatabase() {
+export async function createTestDatabase(regionalCurrency = 'USD') {
   const database = await openMemoryDatabase();
   prepareDatabase(database);
-  initializeSettings(database, 'USD');
+  initializeSettings(database, regionalCurrency);
   return database;
 }

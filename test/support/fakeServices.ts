@@ -1,6 +1,5 @@
 import { createHash, randomUUID } from 'node:crypto';
 
-import { prepareDatabase } from '@/database/prepareDatabase';
 import { createBufferedEmitter } from '@/dev/fakes/bufferedEmitter';
 import { FakeClock } from '@/dev/fakes/FakeClock';
 import { FakeImageEncoder } from '@/dev/fakes/FakeImageEncoder';
@@ -12,9 +11,8 @@ import { FakeShareSheet } from '@/dev/fakes/FakeShareSheet';
 import { MemoryFileStore } from '@/dev/fakes/MemoryFileStore';
 import { resolveLocale } from '@/domain/locale/locale';
 import { createEmitter } from '@/lib/emitter';
-import { initializeSettings } from '@/repositories/settingsRepository';
 
-import { openMemoryDatabase } from './database';
+import { createTestDatabase } from './database';
 import { TEST_NOW } from './factories';
 
 function createMemoryTokenStore() {
@@ -36,10 +34,8 @@ export async function createFakeServices({
   timeZone = 'UTC',
   localeTag = 'en-US',
 } = {}) {
-  const database = await openMemoryDatabase();
   const deviceLocales = [toDeviceLocale(localeTag)];
-  prepareDatabase(database);
-  initializeSettings(database, resolveLocale(deviceLocales).regionalCurrency);
+  const database = await createTestDatabase(resolveLocale(deviceLocales).regionalCurrency);
 
   const clock = new FakeClock(now, timeZone);
   const fileStore = new MemoryFileStore();

@@ -6,6 +6,7 @@ import { TextInput } from 'react-native';
 import { App } from '@/app/App';
 
 import { createFakeServices } from './fakeServices';
+import { MOCK_API_URL } from './mockApi';
 
 /** Takes `YYYY-MM-DD` through `fireEvent.changeText`. */
 function FakeDateInput({ value, accessibilityLabel, onChange }) {
@@ -24,7 +25,7 @@ export async function createTestServices(options = {}) {
   return {
     ...services,
     // Never contacted: a test that goes online replaces axios's adapter.
-    apiUrl: 'https://vitrine.invalid',
+    apiUrl: MOCK_API_URL,
     datePicker: { DateInput: FakeDateInput },
     documentPicker: { pickFile: jest.fn(async () => null) },
     haptics: { playFeedback: jest.fn() },
