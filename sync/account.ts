@@ -10,7 +10,7 @@ import { accountState, lastSyncedAtState } from '@/repositories/syncStateReposit
 import { deleteAccount, deleteSession, replaceRecoveryCode } from './api';
 import { eraseMuseum } from './eraseMuseum';
 import { hasErrorCode, RequestError } from './requestError';
-import { readSession, withSession } from './session';
+import { withSession } from './session';
 import type { Session, SyncContext } from './syncContext';
 
 // Each of these actions requires the sync mutex.
@@ -29,20 +29,27 @@ export async function startNewBackup({ database }: SyncContext): Promise<void> {
   accountState.clear(database);
 }
 
-export async function signOut(
-  context: SyncContext,
-  { isDataLossConfirmed }: SignOutOptions,
-): Promise<SignOutResult> {
-  if (!isDataLossConfirmed && hasUnsyncedChanges(context.database)) {
-    return { status: 'confirmation_needed' };
-  }
+async function deleteSessionIfReachable(session: Session): Promise<void> {
   try {
-    await deleteSession(await readSession(context));
+    await deleteSession(session);
   } catch (error) {
     // The session is unusable in any case once this device has deleted its token.
     if (!(error instanceof RequestError)) throw error;
   }
+}
+
+export async function signOut(
+  context: SyncContext,
+  { isDataLossConfirmed }: SignOutOptions,
+): Promise<SignOutResult> {
+  const token = await context.tokenStore.readToken();
+  if (!isDataLossConfirmed && hasUnsyncedChanges(context.database)) {
+    return { status: 'confirmation_needed' };
+  }
+
+  // Erasing after the request would also erase an exhibit that the user saves during it.
   await eraseMuseum(context);
+  if (token !== null) await deleteSessionIfReachable({ ...context, token });
   return { status: 'erased' };
 }
 

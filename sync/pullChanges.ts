@@ -1,7 +1,7 @@
 import type { Database } from '@/database/database';
 import { yieldToEventLoop } from '@/lib/yieldToEventLoop';
 import { enqueueAllRecords } from '@/repositories/outboxRepository';
-import { requestHeldCutouts } from '@/repositories/pedestalQueueRepository';
+import { requestExistingCutouts } from '@/repositories/pedestalQueueRepository';
 import {
   storePulledExhibits,
   storePulledReviews,
@@ -19,7 +19,7 @@ type Page = Schemas['PullResponse'];
 function storePage(database: Database, page: Page): { hasNewMedia: boolean } {
   if (page.requiresFullSync) {
     enqueueAllRecords(database);
-    requestHeldCutouts(database);
+    requestExistingCutouts(database);
   }
 
   storeAccount(database, page);

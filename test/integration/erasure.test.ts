@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { holdResponses } from './support/interceptors';
+import { blockResponses } from './support/interceptors';
 import { setUpTestServer } from './support/setUpTestServer';
 import { createLinkedDevices, createTestDevice, syncInOrder } from './support/testDevice';
 import { waitUntil } from './support/waitUntil';
@@ -73,9 +73,9 @@ describe('Delete all data', () => {
   it('interrupts a download and leaves no file', async () => {
     const { subject } = await createSharedMuseum();
     const device = await createTestDevice(server);
-    const gate = holdResponses(/^GET \/media/);
+    const barrier = blockResponses(/^GET \/media/);
     const signingIn = device.signIn(subject);
-    await waitUntil(gate.isHolding);
+    await waitUntil(barrier.isBlocking);
 
     await device.engine.deleteAllData();
     await signingIn;
@@ -109,6 +109,19 @@ describe('signing out', () => {
 
     expect(first.listLabels()).toEqual([]);
     expect(await second.listServerLabels()).toEqual(['1 Lamp']);
+  });
+
+  it('keeps an exhibit that is saved during its request', async () => {
+    const { first } = await createSharedMuseum();
+    const barrier = blockResponses(/^DELETE \/auth\/session/);
+    const signingOut = first.completeAction(first.engine.signOut({ isDataLossConfirmed: false }));
+    await waitUntil(barrier.isBlocking);
+
+    first.addExhibit({ name: 'Mug' });
+    barrier.release();
+    await signingOut;
+
+    expect(first.listLabels()).toEqual(['1 Mug']);
   });
 
   it('ends the session on the server', async () => {

@@ -11,7 +11,7 @@ import { getSamplePhotoPath } from '@/test/support/photos';
 
 import {
   dropRequest,
-  holdResponses,
+  blockResponses,
   type Interceptor,
   interceptRequests,
   recordRoutes,
@@ -89,9 +89,9 @@ describe('acceptance check 8: Put on pedestal', () => {
 
   it('completes after the connection is lost during the request', async () => {
     const { device, requestPedestal, getState } = pedestal;
-    const gate = holdResponses(CREATE_ROUTE);
+    const barrier = blockResponses(CREATE_ROUTE);
     requestPedestal();
-    await waitUntil(gate.isHolding);
+    await waitUntil(barrier.isBlocking);
 
     device.network.setOnline(false);
     restoreRequests();
@@ -158,25 +158,25 @@ it("fails with the code of its photo's refusal", async () => {
 describe('a cut-out that is in progress', () => {
   async function startPedestal() {
     const pedestal = await createPhotoExhibit();
-    const gate = holdResponses(CREATE_ROUTE);
+    const barrier = blockResponses(CREATE_ROUTE);
     pedestal.requestPedestal();
     await pedestal.device.engine.syncNow();
-    await waitUntil(gate.isHolding);
-    return { ...pedestal, gate };
+    await waitUntil(barrier.isBlocking);
+    return { ...pedestal, barrier };
   }
 
   it('is discarded when the photo is replaced', async () => {
-    const { device, id, gate, getState, listCutoutFiles } = await startPedestal();
+    const { device, id, barrier, getState, listCutoutFiles } = await startPedestal();
 
     device.editExhibit(id, { photoRemoteId: await device.storePhoto() });
-    gate.release();
+    barrier.release();
     await device.waitUntilIdle();
 
     expect([getState(), listCutoutFiles()]).toEqual(['none', []]);
   });
 
   it('is made again when the user frames a region', async () => {
-    const { device, gate, requestPedestal, getState } = await startPedestal();
+    const { device, barrier, requestPedestal, getState } = await startPedestal();
     const requestBodies: unknown[] = [];
     interceptRequests(CREATE_ROUTE, ({ config, send }) => {
       requestBodies.push(JSON.parse(config.data));
@@ -184,7 +184,7 @@ describe('a cut-out that is in progress', () => {
     });
 
     requestPedestal(REGION);
-    gate.release();
+    barrier.release();
     await device.waitUntilIdle();
 
     expect([getState(), requestBodies]).toEqual(['ready', [{ region: REGION }]]);

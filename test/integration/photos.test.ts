@@ -2,7 +2,7 @@ import { getPendingBackup, retryRefusedRecords } from '@/repositories/backupRepo
 
 import {
   dropRequest,
-  holdResponses,
+  blockResponses,
   interceptRequests,
   recordRoutes,
   respondWithError,
@@ -59,12 +59,12 @@ describe('another device', () => {
   it('discards a download whose exhibit was deleted meanwhile', async () => {
     const { first, second, id } = await createUnsyncedPhoto();
     await first.sync();
-    const gate = holdResponses(/^GET \/media/);
+    const barrier = blockResponses(/^GET \/media/);
     await second.engine.syncNow();
-    await waitUntil(gate.isHolding);
+    await waitUntil(barrier.isBlocking);
 
     second.deleteExhibit(id);
-    gate.release();
+    barrier.release();
     await second.waitUntilIdle();
 
     expect(second.fileStore.listMediaFileNames()).toEqual([]);
@@ -104,9 +104,9 @@ it.each([
   const { first, second } = await createUnsyncedPhoto();
   second.addExhibit({ name: 'Book', photoRemoteId: await second.storePhoto() });
   await second.sync();
-  const gate = holdResponses(routePattern);
+  const barrier = blockResponses(routePattern);
   await first.engine.syncNow();
-  await waitUntil(gate.isHolding);
+  await waitUntil(barrier.isBlocking);
 
   first.addExhibit({ name: 'Mug' });
   await first.engine.syncNow();

@@ -5,7 +5,7 @@ import { addExhibits } from '@/repositories/exhibitWriteRepository';
 import { getSettings, updateSettings } from '@/repositories/settingsRepository';
 import { buildExhibitInput } from '@/test/support/factories';
 
-import { holdResponses, recordRoutes } from './support/interceptors';
+import { blockResponses, recordRoutes, restoreRequests } from './support/interceptors';
 import { setUpTestServer } from './support/setUpTestServer';
 import { createLinkedDevices, createTestDevice, syncInOrder } from './support/testDevice';
 import { waitUntil } from './support/waitUntil';
@@ -115,16 +115,32 @@ describe('concurrent changes', () => {
   it('keeps an edit that is saved during a push', async () => {
     const { first, second, id } = await createSharedExhibit();
     first.editExhibit(id, { name: 'Desk lamp' });
-    const gate = holdResponses(/^POST \/sync/);
+    const barrier = blockResponses(/^POST \/sync/);
     const syncing = first.sync();
-    await waitUntil(gate.isHolding);
+    await waitUntil(barrier.isBlocking);
 
     first.editExhibit(id, { name: 'Floor lamp' });
-    gate.release();
+    barrier.release();
     await syncing;
     await syncInOrder(first, second);
 
     expect(second.listLabels()).toEqual(['1 Floor lamp']);
+  });
+
+  it('lets a deletion win over an edit that reaches the server after it', async () => {
+    const { first, second, id } = await createSharedExhibit();
+    second.editExhibit(id, { name: 'Desk lamp' });
+    const barrier = blockResponses(/^GET \/sync/);
+    const syncing = second.sync();
+    await waitUntil(barrier.isBlocking);
+    restoreRequests();
+
+    first.deleteExhibit(id);
+    await first.sync();
+    barrier.release();
+    await syncing;
+
+    expect(second.listLabels()).toEqual([]);
   });
 
   it('lets a deletion win over a later edit', async () => {

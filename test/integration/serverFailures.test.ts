@@ -65,7 +65,11 @@ it('syncs when requests alternate between two server instances', async () => {
   second.addExhibit({ name: 'Mug' });
   const secondInstance = await server.startInstance();
   const instanceUrls = [server.url, secondInstance.url];
-  interceptRequests(/./, ({ send }) => send({ baseURL: instanceUrls.reverse()[0] }));
+  let requestCount = 0;
+  interceptRequests(/./, ({ send }) => {
+    requestCount += 1;
+    return send({ baseURL: instanceUrls[requestCount % instanceUrls.length] });
+  });
   try {
     await Promise.all([first.sync(), second.sync()]);
     await second.sync();

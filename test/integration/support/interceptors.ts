@@ -57,24 +57,24 @@ export function recordRoutes(routePattern = /./): string[] {
 }
 
 /** Delays the server's responses until `release` is called or their request is cancelled. */
-export function holdResponses(routePattern: RegExp) {
+export function blockResponses(routePattern: RegExp) {
   const resolveFunctions: (() => void)[] = [];
   interceptRequests(routePattern, async ({ config, send }) => {
     const response = await send();
-    if (gate.isReleased) return response;
+    if (barrier.isReleased) return response;
     await new Promise<void>((resolve) => {
       resolveFunctions.push(resolve);
       config.signal?.addEventListener?.('abort', () => resolve());
     });
     return response;
   });
-  const gate = {
+  const barrier = {
     isReleased: false,
-    isHolding: () => resolveFunctions.length > 0,
+    isBlocking: () => resolveFunctions.length > 0,
     release() {
-      gate.isReleased = true;
+      barrier.isReleased = true;
       for (const resolve of resolveFunctions) resolve();
     },
   };
-  return gate;
+  return barrier;
 }
