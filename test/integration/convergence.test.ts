@@ -89,9 +89,9 @@ describe.each(SEEDS)('three devices after the random schedule with seed %i', (se
     for (const { engine, fileStore, listExhibits } of schedule.devices) {
       for (const exhibit of listExhibits().filter(({ photoRemoteId }) => photoRemoteId)) {
         const photoFileName = await engine.downloadFullSizeMedia(exhibit.id, 'photo');
-        const heldFileNames = new Set<string | null>(fileStore.listMediaFileNames());
+        const localFileNames = new Set<string | null>(fileStore.listMediaFileNames());
         const fileNames = [photoFileName, exhibit.photoThumbnailFileName];
-        if (!fileNames.every((fileName) => heldFileNames.has(fileName)))
+        if (!fileNames.every((fileName) => localFileNames.has(fileName)))
           missingPhotos.push(exhibit);
       }
     }

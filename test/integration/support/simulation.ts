@@ -60,6 +60,23 @@ export async function runSchedule(server: TestServer, seed: number) {
     }
   }
 
+  /** A pull precedes each push, so random steps rarely push an edit after a deletion. */
+  async function pushEditAfterDeletion() {
+    const editor = drawItem(devices);
+    const deleter = drawItem(devices.filter((device) => device !== editor));
+    const { id } = editor.addExhibit();
+    await syncInOrder(editor, deleter);
+    editor.editExhibit(id, { name: 'Edited' });
+    await changeMuseum(deleter, 'delete', id);
+
+    interceptRequests(/^POST \/sync/, async ({ send }) => {
+      restoreRequests();
+      await deleter.sync();
+      return send();
+    });
+    await editor.sync();
+  }
+
   async function signIn(device: TestDevice) {
     const { status } = await device.signIn(subject);
     if (status === 'confirmation_needed') {
@@ -105,6 +122,7 @@ export async function runSchedule(server: TestServer, seed: number) {
   restoreRequests();
 
   for (const device of devices) await signIn(device);
+  await pushEditAfterDeletion();
   await syncInOrder(...devices);
   return { devices, history };
 }
