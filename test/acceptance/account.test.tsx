@@ -3,11 +3,12 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { listYearCounts } from '@/repositories/exhibitRepository';
 import { storePhoto } from '@/repositories/mediaFileRepository';
 import { accountState } from '@/repositories/syncStateRepository';
+import { pressControl } from '@/test/support/controls';
 
 import { addTestExhibit } from '../support/factories';
 import { buildPullResponse, mockApi } from '../support/mockApi';
 import { addPickedPhoto } from '../support/photos';
-import { createTestServices, flushUpdates, renderApp } from '../support/renderApp';
+import { createTestServices, renderApp } from '../support/renderApp';
 
 const GOOGLE_ACCOUNT = { ownerId: 'owner', linkedProviders: ['google'], hasRecoveryCode: false };
 const GOOGLE_PULL = { status: 200, data: buildPullResponse(GOOGLE_ACCOUNT) };
@@ -54,11 +55,6 @@ async function openAccount() {
   await navigateTo('Tabs', { screen: 'Account' });
 }
 
-async function pressText(text) {
-  fireEvent.press(screen.getByText(text));
-  await flushUpdates();
-}
-
 describe('sync status', () => {
   it('counts the changes and photos that wait while offline', async () => {
     const photoRemoteId = await storePhoto(services, addPickedPhoto(services.fileStore));
@@ -85,7 +81,7 @@ describe('sync status', () => {
     expect(screen.getByText('The backup is out of reach')).toBeVisible();
 
     mockApi();
-    await pressText('Sync now');
+    await pressControl('Sync now');
 
     expect(screen.getByText('Your museum is backed up')).toBeVisible();
   });
@@ -108,7 +104,7 @@ describe('sign-in', () => {
     await openAccount();
 
     mockApi({ 'POST /auth/link': buildLinkResponse(), 'GET /sync': GOOGLE_PULL });
-    await pressText('Sign in with Google');
+    await pressControl('Sign in with Google');
 
     expect(screen.getByText('Google')).toBeVisible();
   });
@@ -117,7 +113,7 @@ describe('sign-in', () => {
     connectToApi({ 'POST /auth/link': buildErrorResponse(403, 'invalid_identity') });
     await openAccount();
 
-    await pressText('Sign in with Google');
+    await pressControl('Sign in with Google');
 
     expect(screen.getByText('That sign-in wasn’t accepted. Nothing has changed.')).toBeVisible();
   });
@@ -127,7 +123,7 @@ describe('sign-in', () => {
     connectToApi();
     await openAccount();
 
-    await pressText('Sign in with Google');
+    await pressControl('Sign in with Google');
 
     expect(screen.queryByText(/Nothing has changed|try again/)).toBeNull();
   });
@@ -138,7 +134,7 @@ describe('sign-in', () => {
     });
     await openAccount();
 
-    await pressText('Sign in with Google');
+    await pressControl('Sign in with Google');
 
     expect(screen.getByText(/Your earlier recovery code no longer works/)).toBeVisible();
   });
@@ -148,7 +144,7 @@ describe('sign-in', () => {
     connectToApi({ 'POST /auth/link': buildLinkResponse({ ownerId: 'other-owner' }) });
     await openAccount();
 
-    await pressText('Sign in with Google');
+    await pressControl('Sign in with Google');
 
     expect(screen.getByRole('heading', { name: 'This is another account' })).toBeVisible();
   });
@@ -158,8 +154,8 @@ describe('sign-in', () => {
     connectToApi();
     await openAccount();
 
-    await pressText('Start a new backup');
-    await pressText('Start backup');
+    await pressControl('Start a new backup');
+    await pressControl('Start backup');
 
     expect(screen.getByText('Your museum is backed up')).toBeVisible();
   });
@@ -172,9 +168,9 @@ describe('recovery code', () => {
     });
     await openAccount();
 
-    await pressText('Recovery code');
-    await pressText('Create a code');
-    await pressText('Save the code');
+    await pressControl(/^Recovery code/);
+    await pressControl('Create a code');
+    await pressControl('Save the code');
 
     expect(services.shareSheet.sharedTexts).toEqual([`Vitrine recovery code: ${RECOVERY_CODE}`]);
   });
@@ -186,9 +182,9 @@ describe('recovery code', () => {
     connectToApi({ 'POST /auth/link': buildErrorResponse(403, 'invalid_identity') });
     await openAccount();
 
-    await pressText('Use a recovery code');
+    await pressControl('Use a recovery code');
     fireEvent.changeText(screen.getByLabelText('Recovery code'), code);
-    await pressText('Restore with code');
+    await pressControl('Restore with code');
 
     expect(screen.getByText(expected)).toBeOnTheScreen();
   });
@@ -199,9 +195,9 @@ describe('erasing', () => {
     await storeGoogleSession();
     await openAccount();
 
-    await pressText('Sign out');
+    await pressControl('Sign out');
     expect(screen.getByText('Some changes aren’t backed up yet, and will be lost.')).toBeVisible();
-    await pressText('Sign out anyway');
+    await pressControl('Sign out anyway');
 
     expect(listYearCounts(services.database)).toEqual([]);
   });
@@ -210,8 +206,8 @@ describe('erasing', () => {
     connectToApi();
     await openAccount();
 
-    await pressText('Delete all data');
-    await pressText('Delete everything');
+    await pressControl('Delete all data');
+    await pressControl('Delete everything');
 
     expect(listYearCounts(services.database)).toEqual([]);
   });
@@ -220,8 +216,8 @@ describe('erasing', () => {
     await storeGoogleSession();
     await openAccount();
 
-    await pressText('Delete all data');
-    await pressText('Delete everything');
+    await pressControl('Delete all data');
+    await pressControl('Delete everything');
 
     expect(screen.getByText('This needs a connection. Nothing has changed.')).toBeVisible();
     expect(listYearCounts(services.database)).toEqual([{ year: 2026, exhibitCount: 1 }]);
@@ -243,9 +239,9 @@ describe('erasing', () => {
 it('changes the display currency', async () => {
   await openAccount();
 
-  await pressText('Display currency');
+  await pressControl(/^Display currency/);
   fireEvent(screen.getByLabelText('Currency'), 'valueChange', 'KRW');
-  await pressText('Done');
+  await pressControl('Done');
 
   expect(screen.getByText('KRW ₩')).toBeVisible();
 });

@@ -1,9 +1,9 @@
-import { fireEvent, screen, within } from '@testing-library/react-native';
+import { screen, within } from '@testing-library/react-native';
 
 import { respondToReviews } from '@/repositories/reviewRepository';
+import { enterSearchText, pressControl } from '@/test/support/controls';
 import { buildEditContext } from '@/test/support/factories';
 import { getCardNumbers, renderGallery } from '@/test/support/gallery';
-import { flushUpdates } from '@/test/support/renderApp';
 
 const BLENDER = {
   name: 'Blender',
@@ -15,15 +15,10 @@ const BLENDER = {
 };
 const STOCKPOT = { name: 'Stockpot', reasonCode: 'no_space' };
 
-async function typeSearchText(searchText) {
-  fireEvent.changeText(screen.getByRole('searchbox'), searchText);
-  await flushUpdates();
-}
-
 async function searchMuseum(inputs, searchText) {
   const app = await renderGallery(inputs);
-  await app.pressControl('tab', 'Before you buy');
-  await typeSearchText(searchText);
+  await pressControl('Before you buy', 'tab');
+  await enterSearchText(searchText);
   return app;
 }
 
@@ -39,7 +34,7 @@ it('shows the usage, price and review answer of a match', async () => {
   const update = { reviewIds: [exhibits[0].id], response: 'no_regret' };
   respondToReviews(services.database, update, buildEditContext());
 
-  await typeSearchText('blen');
+  await enterSearchText('blen');
 
   expect(screen.getByRole('button', { name: /Blender/ })).toHaveTextContent(
     /Used for 12 days.*\$59\.00.*No regrets/,
@@ -66,26 +61,26 @@ it('lists name matches before the rest of the category', async () => {
 });
 
 it('opens the exhibit of a match', async () => {
-  const { pressControl } = await searchMuseum([BLENDER], 'blender');
+  await searchMuseum([BLENDER], 'blender');
 
-  await pressControl('button', /Blender/);
+  await pressControl(/Blender/);
 
   expect(screen.getByText('Untouched for 153 days')).toBeOnTheScreen();
 });
 
 it('offers the museum’s categories when nothing matches', async () => {
-  const { pressControl } = await searchMuseum([BLENDER, { name: 'Coat' }], 'telescope');
+  await searchMuseum([BLENDER, { name: 'Coat' }], 'telescope');
   expect(screen.getByText('Nothing similar let go yet.')).toBeOnTheScreen();
 
-  await pressControl('button', 'Clothing');
+  await pressControl('Clothing');
 
   expect(getCardNumbers()).toEqual([2]);
 });
 
 it('asks its question again when the text is cleared', async () => {
-  const { pressControl } = await searchMuseum([BLENDER], 'blender');
+  await searchMuseum([BLENDER], 'blender');
 
-  await pressControl('button', 'Clear');
+  await pressControl('Clear');
 
   expect(screen.getByText('What are you thinking of buying?')).toBeOnTheScreen();
 });

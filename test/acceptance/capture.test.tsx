@@ -2,15 +2,9 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { sql } from 'drizzle-orm';
 import { Linking, TextInput } from 'react-native';
 
-import { doubleTapButton } from '../support/doubleTap';
-import {
-  enterText,
-  fillForm,
-  listSavedExhibits,
-  openCapture,
-  pressControl,
-  takePhoto,
-} from '../support/exhibitForm';
+import { doubleTapButton, enterText, pressControl, setSwitch } from '@/test/support/controls';
+
+import { fillForm, listSavedExhibits, openCapture, takePhoto } from '../support/exhibitForm';
 import { addTestExhibit } from '../support/factories';
 import { addPickedPhoto } from '../support/photos';
 import { createTestServices, flushUpdates, renderApp } from '../support/renderApp';
@@ -19,11 +13,6 @@ let services;
 beforeEach(async () => {
   services = await createTestServices();
 });
-
-async function enableKeepAdding() {
-  fireEvent(screen.getByRole('switch', { name: 'Keep adding' }), 'valueChange', true);
-  await flushUpdates();
-}
 
 describe('saving', () => {
   it('acceptance check 1: a name and a reason become card No. 001 offline', async () => {
@@ -53,7 +42,7 @@ describe('saving', () => {
 
   it('acceptance check 3: Keep adding counts three saves, Nos. 001 to 003', async () => {
     await openCapture(services);
-    await enableKeepAdding();
+    await setSwitch('Keep adding', true);
 
     for (const name of ['Mug', 'Lamp', 'Scarf']) {
       await fillForm(name);
@@ -67,7 +56,7 @@ describe('saving', () => {
 
   it('shows no error on the next form after a double tap under Keep adding', async () => {
     await openCapture(services);
-    await enableKeepAdding();
+    await setSwitch('Keep adding', true);
     await fillForm('Mug');
 
     await doubleTapButton('Save');
@@ -77,7 +66,7 @@ describe('saving', () => {
 
   it('starts the next name in a new, focused input under Keep adding', async () => {
     await openCapture(services);
-    await enableKeepAdding();
+    await setSwitch('Keep adding', true);
     await fillForm('セーター');
     const composedInput = screen.getByLabelText('Name');
     expect(composedInput).toHaveProp('defaultValue', '');

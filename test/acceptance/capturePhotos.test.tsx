@@ -1,20 +1,24 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { doubleTapButton } from '../support/doubleTap';
+import { doubleTapButton, pressControl } from '@/test/support/controls';
+import {
+  emitDeviceEvent,
+  createTestServices,
+  flushUpdates,
+  renderApp,
+} from '@/test/support/renderApp';
+
 import {
   buildSharedPhoto,
   choosePhotoSource,
   fillForm,
   listSavedExhibits,
   openCapture,
-  pressControl,
   shareFiles,
   takePhoto,
 } from '../support/exhibitForm';
 import { buildPullResponse, mockApi } from '../support/mockApi';
 import { addPickedPhoto } from '../support/photos';
-import { createTestServices, flushUpdates, renderApp } from '../support/renderApp';
-import { emitDeviceEvent } from '../support/reviews';
 
 let services;
 beforeEach(async () => {

@@ -4,13 +4,12 @@ import { BackHandler } from 'react-native';
 
 import { deleteExhibits, updateExhibits } from '@/repositories/exhibitWriteRepository';
 import { storePhoto } from '@/repositories/mediaFileRepository';
+import { enterText, pressControl } from '@/test/support/controls';
 
 import {
   buildSharedPhoto,
   choosePhotoSource,
-  enterText,
   listSavedExhibits,
-  pressControl,
   shareFiles,
   takePhoto,
 } from '../support/exhibitForm';

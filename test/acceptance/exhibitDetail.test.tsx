@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { findExhibit } from '@/repositories/exhibitRepository';
+import { pressControl } from '@/test/support/controls';
 import { addTestExhibit } from '@/test/support/factories';
 import { createTestServices, flushUpdates, renderApp } from '@/test/support/renderApp';
 
@@ -10,11 +11,7 @@ async function openDetail(input = {}) {
   const app = await renderApp(services);
   await app.navigateTo('ExhibitDetail', { exhibitId: exhibit.id });
 
-  async function pressButton(name) {
-    await app.user.press(screen.getByRole('button', { name }));
-    await flushUpdates();
-  }
-  return { ...app, services, exhibit, pressButton };
+  return { ...app, services, exhibit };
 }
 
 describe('Exhibit detail', () => {
@@ -47,28 +44,28 @@ describe('Exhibit detail', () => {
   });
 
   it('opens the whole photo', async () => {
-    const { pressButton } = await openDetail({ photoRemoteId: 'photo' });
+    await openDetail({ photoRemoteId: 'photo' });
 
-    await pressButton('View the whole photo');
+    await pressControl('View the whole photo');
 
     expect(screen.getByRole('img', { name: 'Photo' })).toBeOnTheScreen();
   });
 
   it('deletes the exhibit after confirmation and returns to the Gallery', async () => {
-    const { pressButton } = await openDetail();
+    await openDetail();
 
-    await pressButton('Delete');
-    await pressButton('Delete exhibit');
+    await pressControl('Delete');
+    await pressControl('Delete exhibit');
     await flushUpdates();
 
     expect(await screen.findByText('Your museum is empty')).toBeOnTheScreen();
   });
 
   it('keeps the exhibit when the deletion is cancelled', async () => {
-    const { exhibit, pressButton, services } = await openDetail();
+    const { exhibit, services } = await openDetail();
 
-    await pressButton('Delete');
-    await pressButton('Cancel');
+    await pressControl('Delete');
+    await pressControl('Cancel');
 
     expect(findExhibit(services.database, exhibit.id)).toMatchObject({ name: 'Wool sweater' });
   });

@@ -3,6 +3,7 @@ import { RefreshControl } from 'react-native';
 
 import * as titleModule from '@/domain/exhibits/title';
 import { storeExhibits } from '@/repositories/exhibitRepository';
+import { enterSearchText, pressControl } from '@/test/support/controls';
 
 import { buildExhibit } from '../support/factories';
 import { getCardNumbers, renderGallery } from '../support/gallery';
@@ -59,29 +60,26 @@ describe('years', () => {
   });
 
   it('groups All years under year headings', async () => {
-    const { pressControl } = await renderGallery();
+    await renderGallery();
 
-    await pressControl('tab', 'All years');
+    await pressControl('All years', 'tab');
 
     const headings = screen.getAllByRole('heading', { name: /^\d{4}$/ });
     expect(headings.map((heading) => heading.props.children)).toEqual(['2026', '2025']);
   });
 
   it('leads from an empty year to the latest year with exhibits', async () => {
-    const { pressControl } = await renderGallery([
-      { letGoAt: '2023-01-01' },
-      { letGoAt: '2024-01-01' },
-    ]);
+    await renderGallery([{ letGoAt: '2023-01-01' }, { letGoAt: '2024-01-01' }]);
 
-    await pressControl('button', 'Visit 2024');
+    await pressControl('Visit 2024');
 
     expect(getCardNumbers()).toEqual([2]);
   });
 
   it('shows the year of the route parameter each time it is given', async () => {
-    const { navigateTo, pressControl } = await renderGallery();
+    const { navigateTo } = await renderGallery();
     await navigateTo('Tabs', { screen: 'Gallery', params: { year: 2025 } });
-    await pressControl('tab', '2026');
+    await pressControl('2026', 'tab');
 
     await navigateTo('Tabs', { screen: 'Gallery', params: { year: 2025 } });
 
@@ -89,24 +87,24 @@ describe('years', () => {
   });
 
   it('shows the year of an exhibit that was just saved', async () => {
-    const { pressControl } = await renderGallery();
-    await pressControl('tab', '2025');
-    await pressControl('button', 'Capture');
+    await renderGallery();
+    await pressControl('2025', 'tab');
+    await pressControl('Capture');
 
     fireEvent.changeText(screen.getByLabelText('Name'), 'Lamp');
-    await pressControl('radio', 'Broken');
-    await pressControl('button', 'Save');
+    await pressControl('Broken', 'radio');
+    await pressControl('Save');
 
     expect(getCardNumbers()).toEqual([4, 3, 2]);
   });
 
   it('recovers from a failed read on Try again', async () => {
-    const { services, pressControl } = await renderGallery();
+    const { services } = await renderGallery();
     services.database.run('ALTER TABLE exhibits RENAME TO unreadable');
-    await pressControl('tab', '2025');
+    await pressControl('2025', 'tab');
     services.database.run('ALTER TABLE unreadable RENAME TO exhibits');
 
-    await pressControl('button', 'Try again');
+    await pressControl('Try again');
 
     expect(getCardNumbers()).toEqual([1]);
   });
@@ -115,9 +113,8 @@ describe('years', () => {
 describe('search and filters', () => {
   async function searchGallery(searchText) {
     const app = await renderGallery();
-    await app.pressControl('button', 'Search');
-    fireEvent.changeText(screen.getByRole('searchbox'), searchText);
-    await flushUpdates();
+    await pressControl('Search');
+    await enterSearchText(searchText);
     return app;
   }
 
@@ -134,9 +131,9 @@ describe('search and filters', () => {
   });
 
   it('returns to the selected year when the search closes', async () => {
-    const { pressControl } = await searchGallery('blend');
+    await searchGallery('blend');
 
-    await pressControl('button', 'Close search');
+    await pressControl('Close search');
 
     expect(getCardNumbers()).toEqual([3, 2]);
   });
@@ -147,21 +144,21 @@ describe('search and filters', () => {
     ['Donated', [2]],
     ['Needs a name', []],
   ])('filters by %s', async (label, expectedNumbers) => {
-    const { pressControl } = await renderGallery();
-    await pressControl('button', 'Filters');
+    await renderGallery();
+    await pressControl('Filters');
 
-    await pressControl('checkbox', label);
+    await pressControl(label, 'checkbox');
 
     expect(getCardNumbers()).toEqual(expectedNumbers);
   });
 
   it('removes a filter through its chip', async () => {
-    const { pressControl } = await renderGallery();
-    await pressControl('button', 'Filters');
-    await pressControl('checkbox', 'Kitchen');
-    await pressControl('button', 'Done');
+    await renderGallery();
+    await pressControl('Filters');
+    await pressControl('Kitchen', 'checkbox');
+    await pressControl('Done');
 
-    await pressControl('button', 'Remove Kitchen');
+    await pressControl('Remove Kitchen');
 
     expect(screen.getByRole('heading', { name: '2 exhibits' })).toBeVisible();
   });
@@ -219,8 +216,8 @@ describe('rendering cost', () => {
   });
 
   it('renders no card while a name is typed in Capture', async () => {
-    const { pressControl } = await renderGallery();
-    await pressControl('button', 'Capture');
+    await renderGallery();
+    await pressControl('Capture');
     const splitTitle = jest.spyOn(titleModule, 'splitTitle');
 
     fireEvent.changeText(screen.getByLabelText('Name'), 'Lamp');

@@ -3,10 +3,11 @@ import { DeviceEventEmitter, Platform } from 'react-native';
 
 import { findExhibit, storeExhibits } from '@/repositories/exhibitRepository';
 import { findPedestalRequest } from '@/repositories/pedestalRepository';
+import { pressControl } from '@/test/support/controls';
+import { emitDeviceEvent } from '@/test/support/renderApp';
 
 import { getCardNumbers, renderGallery } from '../support/gallery';
 import { buildPullResponse, mockApi } from '../support/mockApi';
-import { emitDeviceEvent } from '../support/reviews';
 
 async function renderSelection(inputs) {
   const app = await renderGallery(inputs);
@@ -31,8 +32,8 @@ it('selects a card through its accessibility action', async () => {
 });
 
 it('drops an exhibit that another device deletes', async () => {
-  const { services, exhibits, pressControl } = await renderSelection();
-  await pressControl('button', 'Select all');
+  const { services, exhibits } = await renderSelection();
+  await pressControl('Select all');
   const { id, number, createdAt } = exhibits[0];
   const data = buildPullResponse({ exhibits: [{ id, number, createdAt, deletedAt: createdAt }] });
   mockApi({ 'GET /sync': { status: 200, data } });
@@ -43,17 +44,17 @@ it('drops an exhibit that another device deletes', async () => {
 });
 
 it('includes pages that are not loaded in Select all', async () => {
-  const { pressControl } = await renderSelection(Array.from({ length: 80 }, () => ({})));
+  await renderSelection(Array.from({ length: 80 }, () => ({})));
 
-  await pressControl('button', 'Select all');
+  await pressControl('Select all');
 
   expect(screen.getByText('80 selected')).toBeVisible();
 });
 
 it('brings the tab bar back when the selection is cancelled', async () => {
-  const { pressControl } = await renderSelection();
+  await renderSelection();
 
-  await pressControl('button', 'Cancel selection');
+  await pressControl('Cancel selection');
 
   expect(screen.getByRole('tab', { name: 'Patterns' })).toBeVisible();
 });
@@ -73,11 +74,11 @@ it.each([
   ['Reason', 'button', 'Broken', 'reasonCode', ['duplicate', 'broken', 'broken']],
   ['How it left', 'button', 'Sold', 'disposalMethod', [null, 'sold', 'sold']],
 ])('sets %s on the selected exhibits only', async (action, role, option, field, expectedValues) => {
-  const { services, exhibits, pressControl } = await renderSelection();
-  await pressControl('checkbox', /Wool sweater/);
+  const { services, exhibits } = await renderSelection();
+  await pressControl(/Wool sweater/, 'checkbox');
 
-  await pressControl('button', action);
-  await pressControl(role, option);
+  await pressControl(action);
+  await pressControl(option, role);
 
   expect(exhibits.map(({ id }) => findExhibit(services.database, id)[field])).toEqual(
     expectedValues,
@@ -85,15 +86,15 @@ it.each([
 });
 
 it('requests pedestals only for photos that have no cut-out', async () => {
-  const { services, exhibits, pressControl } = await renderSelection([
+  const { services, exhibits } = await renderSelection([
     { photoRemoteId: 'first-photo' },
     { photoRemoteId: 'second-photo' },
     {},
   ]);
   storeExhibits(services.database, [{ ...exhibits[1], cutoutRemoteId: 'cutout' }]);
-  await pressControl('button', 'Select all');
+  await pressControl('Select all');
 
-  await pressControl('button', 'Pedestal');
+  await pressControl('Pedestal');
 
   const actions = exhibits.map(({ id }) => findPedestalRequest(services.database, id)?.action);
   expect(actions).toEqual(['create', undefined, undefined]);
@@ -103,20 +104,20 @@ it.each([
   ['Delete exhibit', [2]],
   ['Cancel', [3, 2]],
 ])('after %s in the confirmation shows numbers %j', async (label, expectedNumbers) => {
-  const { pressControl } = await renderSelection();
-  await pressControl('button', 'Delete');
+  await renderSelection();
+  await pressControl('Delete');
 
-  await pressControl('button', label);
+  await pressControl(label);
 
   expect(getCardNumbers()).toEqual(expectedNumbers);
 });
 
 it('reports a failed write', async () => {
-  const { services, pressControl } = await renderSelection();
+  const { services } = await renderSelection();
   services.database.run('PRAGMA query_only = ON');
 
-  await pressControl('button', 'Reason');
-  await pressControl('button', 'Broken');
+  await pressControl('Reason');
+  await pressControl('Broken');
 
   expect(screen.getByText(/That couldn’t be saved/)).toBeVisible();
 });

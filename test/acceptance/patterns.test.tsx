@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { respondToReviews } from '@/repositories/reviewRepository';
 import { updateSettings } from '@/repositories/settingsRepository';
+import { pressControl } from '@/test/support/controls';
 import { buildEditContext } from '@/test/support/factories';
 import { getCardNumbers, renderGallery } from '@/test/support/gallery';
 
@@ -17,7 +18,7 @@ async function openPatterns(inputs, { displayCurrency = 'USD', response = 'skip'
   const reviewIds = [app.exhibits[0].id];
   updateSettings(app.services.database, { displayCurrency }, buildEditContext());
   respondToReviews(app.services.database, { reviewIds, response }, buildEditContext());
-  await app.pressControl('tab', 'Patterns');
+  await pressControl('Patterns', 'tab');
   return app;
 }
 
@@ -51,20 +52,20 @@ describe('with fewer than three exhibits', () => {
   });
 
   it('leads from such a year back to all years', async () => {
-    const { pressControl } = await openPatterns(INPUTS);
+    await openPatterns(INPUTS);
 
-    await pressControl('tab', '2025');
-    await pressControl('button', 'See all years');
+    await pressControl('2025', 'tab');
+    await pressControl('See all years');
 
     expect(screen.getByText('Across 4 exhibits')).toBeOnTheScreen();
   });
 });
 
 it('headlines the most common reason of the selected year', async () => {
-  const { pressControl } = await openPatterns(INPUTS);
+  await openPatterns(INPUTS);
   expect(screen.getByRole('heading', { name: /a mix of reasons/ })).toBeOnTheScreen();
 
-  await pressControl('tab', '2026');
+  await pressControl('2026', 'tab');
 
   expect(screen.getByRole('heading', { name: /most often never used/ })).toBeOnTheScreen();
 });
@@ -94,18 +95,18 @@ it.each([
   ['All years', 'Clothing: a median of 35 days in use, across 2 exhibits', [3, 2]],
   ['All years', 'Donated: 1 exhibit', [4]],
 ])('in %s, "%s" opens its exhibits', async (tabName, rowName, expected) => {
-  const { pressControl } = await openPatterns(INPUTS);
+  await openPatterns(INPUTS);
 
-  await pressControl('tab', tabName);
-  await pressControl('button', rowName);
+  await pressControl(tabName, 'tab');
+  await pressControl(rowName);
 
   expect(getCardNumbers()).toEqual(expected);
 });
 
 it('opens the review of the latest year', async () => {
-  const { pressControl } = await openPatterns(INPUTS);
+  await openPatterns(INPUTS);
 
-  await pressControl('button', /2026 in review/);
+  await pressControl(/2026 in review/);
 
   expect(screen.getByText(/3 things let go/)).toBeOnTheScreen();
 });

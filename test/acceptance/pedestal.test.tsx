@@ -5,6 +5,7 @@ import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-han
 import { findExhibit, storeExhibits } from '@/repositories/exhibitRepository';
 import { storePhoto } from '@/repositories/mediaFileRepository';
 import { findPedestalRequest, requestPedestals } from '@/repositories/pedestalRepository';
+import { pressControl } from '@/test/support/controls';
 import { addTestExhibit } from '@/test/support/factories';
 import { mockApi } from '@/test/support/mockApi';
 import { addPickedPhoto } from '@/test/support/photos';
@@ -15,7 +16,6 @@ const CUTOUT = { cutoutRemoteId: 'cutout', cutoutFileName: 'cutout.full.webp' };
 
 let services;
 let exhibit;
-let app;
 
 beforeEach(async () => {
   services = await createTestServices();
@@ -24,18 +24,13 @@ beforeEach(async () => {
 });
 
 async function openScreen(routeName) {
-  app = await renderApp(services);
-  await app.navigateTo(routeName, { exhibitId: exhibit.id });
+  const { navigateTo } = await renderApp(services);
+  await navigateTo(routeName, { exhibitId: exhibit.id });
 }
 
 async function openPendingPedestal() {
   requestPedestals(services.database, { exhibitIds: [exhibit.id] });
   await openScreen('Pedestal');
-}
-
-async function pressButton(name) {
-  await app.user.press(screen.getByRole('button', { name }));
-  await flushUpdates();
 }
 
 async function reconnectWithResponse(pedestalResponse) {
@@ -61,7 +56,7 @@ describe('Pedestal', () => {
   it('acceptance check 8: stays pending offline, with the message and the plain photo', async () => {
     await openScreen('ExhibitDetail');
 
-    await pressButton('Put on pedestal');
+    await pressControl('Put on pedestal');
 
     expect(screen.getByText(FAILURE_MESSAGE)).toBeOnTheScreen();
     expect(getPhoto()).toBeOnTheScreen();
@@ -88,7 +83,7 @@ describe('Pedestal', () => {
     await openPendingPedestal();
     await reconnectWithResponse(() => responses.shift());
 
-    await pressButton('Try again');
+    await pressControl('Try again');
 
     expect(screen.getByRole('img', { name: 'Film camera on a pedestal' })).toBeOnTheScreen();
   });
@@ -106,7 +101,7 @@ describe('Pedestal', () => {
     storeExhibits(services.database, [{ ...exhibit, ...CUTOUT }]);
     await openScreen('Pedestal');
 
-    await pressButton('Use original photo');
+    await pressControl('Use original photo');
 
     expect(findExhibit(services.database, exhibit.id).cutoutFileName).toBeNull();
   });
@@ -115,7 +110,7 @@ describe('Pedestal', () => {
     storeExhibits(services.database, [{ ...exhibit, ...CUTOUT }]);
     await openPendingPedestal();
 
-    await pressButton('Keep the previous pedestal');
+    await pressControl('Keep the previous pedestal');
 
     expect(screen.getByRole('img', { name: 'Film camera on a pedestal' })).toBeOnTheScreen();
   });
@@ -139,7 +134,7 @@ describe('Adjust', () => {
       ]),
     );
 
-    await pressButton('Use this frame');
+    await pressControl('Use this frame');
 
     expect(findPedestalRequest(services.database, exhibit.id).region).toEqual(expectedRegion);
   });

@@ -2,12 +2,16 @@ import { screen } from '@testing-library/react-native';
 import { sql } from 'drizzle-orm';
 
 import { findReview, respondToReviews } from '@/repositories/reviewRepository';
+import { doubleTapButton, pressControl } from '@/test/support/controls';
+import {
+  emitDeviceEvent,
+  createTestServices,
+  flushUpdates,
+  renderApp,
+} from '@/test/support/renderApp';
 
-import { doubleTapButton } from '../support/doubleTap';
-import { buildSharedPhoto, fillForm, pressControl, shareFiles } from '../support/exhibitForm';
+import { buildSharedPhoto, fillForm, shareFiles } from '../support/exhibitForm';
 import { addTestExhibit, buildEditContext } from '../support/factories';
-import { createTestServices, flushUpdates, renderApp } from '../support/renderApp';
-import { emitDeviceEvent } from '../support/reviews';
 
 const QUESTION = { name: 'Any regrets about Lamp, never once used?' };
 const DUE_LET_GO_DATE = '2026-05-16';

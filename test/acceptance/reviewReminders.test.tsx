@@ -1,9 +1,15 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
-import { fillForm, pressControl } from '../support/exhibitForm';
+import { pressControl, setSwitch } from '@/test/support/controls';
+import {
+  emitDeviceEvent,
+  createTestServices,
+  flushUpdates,
+  renderApp,
+} from '@/test/support/renderApp';
+
+import { fillForm } from '../support/exhibitForm';
 import { addTestExhibit } from '../support/factories';
-import { createTestServices, flushUpdates, renderApp } from '../support/renderApp';
-import { emitDeviceEvent } from '../support/reviews';
 
 const NOTIFICATION_TITLE = 'Any regrets about Wool sweater, never once worn?';
 const BANNER_TEXT = 'Any regrets about Wool sweater?';
@@ -36,11 +42,6 @@ function renderAppWithExhibit() {
 
 function advanceDays(dayCount) {
   return emitDeviceEvent(() => services.clock.advanceDays(dayCount));
-}
-
-async function setSwitch(name, value) {
-  fireEvent(screen.getByRole('switch', { name }), 'valueChange', value);
-  await flushUpdates();
 }
 
 describe('reminders', () => {

@@ -3,25 +3,20 @@ import { strToU8 } from 'fflate';
 
 import { storeExhibits } from '@/repositories/exhibitRepository';
 import { deleteExhibits } from '@/repositories/exhibitWriteRepository';
+import { pressControl, setSwitch } from '@/test/support/controls';
 import { addTestExhibit, buildEditContext, buildExhibit } from '@/test/support/factories';
 import { createTestServices, flushUpdates, renderApp } from '@/test/support/renderApp';
 import { addPhotoExhibit, exportArchive, listStoredExhibits } from '@/test/support/transfer';
 
 let services;
-let app;
 
 beforeEach(async () => {
   services = await createTestServices();
 });
 
 async function openScreen(routeName) {
-  app = await renderApp(services);
-  await app.navigateTo(routeName);
-}
-
-async function pressControl(name, role = 'button') {
-  await app.user.press(screen.getByRole(role, { name }));
-  await flushUpdates();
+  const { navigateTo } = await renderApp(services);
+  await navigateTo(routeName);
 }
 
 async function pickFile(bytes) {
@@ -147,11 +142,7 @@ describe('Import', () => {
     deleteExhibits(services.database, [exhibit.id], buildEditContext());
     await pickFile(bytes);
 
-    fireEvent(
-      screen.getByRole('switch', { name: 'Bring back one deleted exhibit' }),
-      'valueChange',
-      true,
-    );
+    await setSwitch('Bring back one deleted exhibit', true);
     await pressControl('Import one exhibit');
 
     expect(screen.getByRole('heading', { name: 'One exhibit added' })).toBeOnTheScreen();

@@ -1,6 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { storePhoto } from '@/repositories/mediaFileRepository';
+import { pressControl, setSwitch } from '@/test/support/controls';
 import { addTestExhibit } from '@/test/support/factories';
 import { addPickedPhoto } from '@/test/support/photos';
 import { createTestServices, flushUpdates, renderApp } from '@/test/support/renderApp';
@@ -9,7 +10,6 @@ const INCLUDE_SHARE_CARD = { includeHiddenElements: true };
 const PRICED_INPUT = { name: 'Linen shirt', priceMinor: 96400, priceCurrency: 'USD' };
 
 let services;
-let app;
 
 beforeEach(async () => {
   services = await createTestServices();
@@ -17,8 +17,8 @@ beforeEach(async () => {
 
 async function openYear(inputs, year = 2026) {
   for (const input of inputs) addTestExhibit(services.database, input);
-  app = await renderApp(services);
-  await app.navigateTo('YearInReview', { year });
+  const { navigateTo } = await renderApp(services);
+  await navigateTo('YearInReview', { year });
 }
 
 async function openYearWithCard(inputs) {
@@ -40,18 +40,9 @@ function finishImageLoads(fileName) {
   }
 }
 
-async function pressControl(name, role = 'button') {
-  await app.user.press(screen.getByRole(role, { name }));
-  await flushUpdates();
-}
-
 async function saveCatalogue() {
   await pressControl('Save catalogue');
   return services.printer.printToPdf.mock.calls[0][0];
-}
-
-function excludeAmount() {
-  fireEvent(screen.getByRole('switch', { name: 'Include the amount paid' }), 'valueChange', false);
 }
 
 describe('Year in review', () => {
@@ -101,7 +92,7 @@ describe('Year in review', () => {
   it('leaves the amount off the share card when the switch is off', async () => {
     await openYear([PRICED_INPUT]);
 
-    excludeAmount();
+    await setSwitch('Include the amount paid', false);
 
     expect(screen.queryByText('$964', INCLUDE_SHARE_CARD)).toBeNull();
   });
@@ -159,7 +150,7 @@ describe('Save catalogue', () => {
 
   it('prints no price when the switch is off', async () => {
     await openYearWithCard([PRICED_INPUT]);
-    excludeAmount();
+    await setSwitch('Include the amount paid', false);
 
     expect(await saveCatalogue()).not.toContain('$964');
   });

@@ -1,7 +1,8 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act } from '@testing-library/react-native';
 
 import { exhibits } from '@/database/schema';
 
+import { enterText, pressControl } from './controls';
 import { addPickedPhoto } from './photos';
 import { flushUpdates, renderApp } from './renderApp';
 
@@ -9,15 +10,6 @@ export async function openCapture(services) {
   const app = await renderApp(services);
   await app.navigateTo('Capture');
   return app;
-}
-
-export async function pressControl(name: string | RegExp, role = 'button') {
-  await act(async () => fireEvent.press(screen.getByRole(role, { name })));
-  await flushUpdates();
-}
-
-export async function enterText(label: string, text: string) {
-  await act(async () => fireEvent.changeText(screen.getByLabelText(label), text));
 }
 
 export async function fillForm(name: string, reason = 'Never used') {

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { addTestExhibit } from './factories';
-import { createTestServices, flushUpdates, renderApp } from './renderApp';
+import { createTestServices, renderApp } from './renderApp';
 
 const DEFAULT_INPUTS = [
   { name: 'Blender', reasonCode: 'duplicate', letGoAt: '2025-11-14' },
@@ -15,11 +15,7 @@ export async function renderGallery(inputs = DEFAULT_INPUTS) {
   const exhibits = inputs.map((input) => addTestExhibit(services.database, input));
   const app = await renderApp(services);
 
-  async function pressControl(role, name) {
-    await app.user.press(screen.getByRole(role, { name }));
-    await flushUpdates();
-  }
-  return { ...app, services, exhibits, pressControl };
+  return { ...app, services, exhibits };
 }
 
 export function getCardNumbers() {

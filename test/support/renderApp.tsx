@@ -43,6 +43,12 @@ export async function flushUpdates() {
   await act(() => jest.advanceTimersByTimeAsync(500));
 }
 
+/** Runs an event of the device, such as a clock change, and lets the app react to it. */
+export async function emitDeviceEvent(emitEvent: () => void) {
+  await act(async () => emitEvent());
+  await flushUpdates();
+}
+
 /** Starts the whole app. Starting it again with the same `services` is a restart of the phone. */
 export async function renderApp(services) {
   const navigationRef = createRef();
