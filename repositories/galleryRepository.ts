@@ -6,6 +6,7 @@ import { getYearBounds } from '@/domain/dates/calendarDate';
 import type { ExhibitFilter } from '@/domain/exhibits/exhibitFilter';
 import type { GalleryExhibit } from '@/domain/gallery/gallery';
 import { parseSearchQuery } from '@/domain/gallery/searchQuery';
+import { sumExhibitCounts } from '@/domain/patterns/aggregates';
 
 import { listYearCounts } from './exhibitRepository';
 import { isLetGoInYear } from './statisticsRepository';
@@ -86,9 +87,11 @@ export function listGalleryPage(
 export function countGalleryExhibits(database: Database, filter: ExhibitFilter): number {
   const matchCondition = buildMatchCondition(filter);
   if (matchCondition === undefined) {
-    return listYearCounts(database)
-      .filter(({ year }) => filter.year === undefined || year === filter.year)
-      .reduce((total, { exhibitCount }) => total + exhibitCount, 0);
+    return sumExhibitCounts(
+      listYearCounts(database).filter(
+        ({ year }) => filter.year === undefined || year === filter.year,
+      ),
+    );
   }
 
   const [row] = database

@@ -6,6 +6,7 @@ import { toTimestamp } from '@/domain/dates/timestamp';
 import type { EditContext } from '@/domain/edits/editContext';
 import { deriveId } from '@/domain/transfer/deriveId';
 import type { MuseumIds } from '@/domain/transfer/importPlan';
+import { splitIntoBatches } from '@/lib/splitIntoBatches';
 
 import { getHighestExhibitNumber, storeTombstones } from './exhibitRepository';
 import { saveExhibits } from './exhibitWriteRepository';
@@ -42,8 +43,7 @@ function saveRecords(
   records: readonly ArchivedExhibit[],
   storedPhotoIds: ReadonlySet<string>,
 ): void {
-  for (let startIndex = 0; startIndex < records.length; startIndex += STATEMENT_ROW_COUNT) {
-    const batch = records.slice(startIndex, startIndex + STATEMENT_ROW_COUNT);
+  for (const batch of splitIntoBatches(records, STATEMENT_ROW_COUNT)) {
     saveExhibits(
       database,
       batch.map((record) => toExhibit(record, storedPhotoIds)),

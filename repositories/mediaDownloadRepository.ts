@@ -47,8 +47,8 @@ function listMissingFiles(
   return rows.map((row) =>
     kinds.flatMap((kind) => {
       const mediaId = row[MEDIA_FIELDS[kind].id];
-      const isHeld = row[MEDIA_FIELDS[kind][variant]] !== null;
-      return mediaId === null || isHeld ? [] : { exhibitId: row.id, kind, mediaId, variant };
+      const isDownloaded = row[MEDIA_FIELDS[kind][variant]] !== null;
+      return mediaId === null || isDownloaded ? [] : { exhibitId: row.id, kind, mediaId, variant };
     }),
   );
 }

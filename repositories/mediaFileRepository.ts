@@ -8,7 +8,7 @@ import type { Services } from '@/services/services';
 const PHOTO_EDGE_PIXELS = 2048;
 const THUMBNAIL_EDGE_PIXELS = 640;
 
-type ImageServices = Pick<Services, 'fileStore' | 'imageEncoder'>;
+export type ImageServices = Pick<Services, 'fileStore' | 'imageEncoder'>;
 
 async function storeJpeg(
   { fileStore, imageEncoder }: ImageServices,

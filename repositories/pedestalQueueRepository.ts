@@ -106,7 +106,7 @@ export function findQueuedRemovalIds(database: Database, exhibitIds: readonly st
 }
 
 /** Cut-outs cannot be pushed, so a server that may have lost them is asked to make them again. */
-export function requestHeldCutouts(database: Database): void {
+export function requestExistingCutouts(database: Database): void {
   database.run(sql`
     INSERT INTO ${pedestalRequests} (exhibit_id, action)
     SELECT id, 'create' FROM ${exhibits} WHERE cutout_remote_id IS NOT NULL ORDER BY number
@@ -114,8 +114,11 @@ export function requestHeldCutouts(database: Database): void {
   `);
 }
 
-/** Reverses `requestHeldCutouts` for the exhibits whose cut-out the server still has. */
-export function cancelHeldCutoutRequests(database: Database, exhibitIds: readonly string[]): void {
+/** Reverses `requestExistingCutouts` for the exhibits whose cut-out the server still has. */
+export function cancelExistingCutoutRequests(
+  database: Database,
+  exhibitIds: readonly string[],
+): void {
   database.run(sql`
     DELETE FROM ${pedestalRequests} WHERE action = 'create' AND region IS NULL AND exhibit_id IN (
       SELECT id FROM ${exhibits}

@@ -4,8 +4,9 @@ import { upsertRows } from '@/database/bulkStatements';
 import type { Database } from '@/database/database';
 import { exhibits, pedestalRequests } from '@/database/schema';
 import type { PedestalRequest, PhotoRegion } from '@/domain/pedestals/pedestal';
+import type { ExhibitPedestal } from '@/domain/pedestals/pedestalStatus';
 
-import { findExhibits } from './exhibitRepository';
+import { findExhibit, findExhibits } from './exhibitRepository';
 
 export function findPedestalRequest(database: Database, exhibitId: string): PedestalRequest | null {
   const [request] = database
@@ -50,4 +51,14 @@ export function removePedestal(database: Database, exhibitId: string): void {
       { exhibitId, action: 'remove', region: null, errorCode: null },
     ]);
   });
+}
+
+export function findExhibitPedestal(database: Database, exhibitId: string): ExhibitPedestal | null {
+  const exhibit = findExhibit(database, exhibitId);
+  return exhibit && { exhibit, request: findPedestalRequest(database, exhibitId) };
+}
+
+/** The exhibit keeps the cut-out that it had before the request. */
+export function cancelPedestalRequest(database: Database, exhibitId: string): void {
+  database.delete(pedestalRequests).where(eq(pedestalRequests.exhibitId, exhibitId)).run();
 }

@@ -8,7 +8,7 @@ export type PhotoUpload = typeof photoUploads.$inferSelect;
 
 /**
  * Applies the answer to a push of `exhibitIds`: queues each missing photo that this device holds,
- * and forgets the other photos, which the server has or no longer needs.
+ * and dequeues the other photos, which the server has or no longer needs.
  */
 export function reconcilePhotoUploads(
   database: Database,

@@ -11,7 +11,7 @@ import { getRetainedFiles, MEDIA_FIELDS } from '@/domain/sync/media';
 
 import { storeExhibits, storeTombstones } from './exhibitRepository';
 import { dequeueRecords, findQueuedIds, type RecordType } from './outboxRepository';
-import { cancelHeldCutoutRequests, findQueuedRemovalIds } from './pedestalQueueRepository';
+import { cancelExistingCutoutRequests, findQueuedRemovalIds } from './pedestalQueueRepository';
 import { findMediaByExhibitId, findTombstones } from './recordRepository';
 import { storeReviews } from './reviewRepository';
 import { SETTINGS_ID, storeSettings } from './settingsRepository';
@@ -58,7 +58,7 @@ export function storePulledExhibits(
   const protectedRecords = records.filter(({ id }) => protectedIds.has(id));
   const otherRecords = records.filter(({ id }) => !protectedIds.has(id));
   adoptNumbers(database, protectedRecords);
-  cancelHeldCutoutRequests(database, getIds(records.filter((record) => record.cutoutRemoteId)));
+  cancelExistingCutoutRequests(database, getIds(records.filter((record) => record.cutoutRemoteId)));
 
   const replacements = omitRemovedCutouts(database, otherRecords);
   const localMedia = findMediaByExhibitId(database, getIds(replacements));

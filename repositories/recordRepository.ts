@@ -2,7 +2,7 @@ import { isOneOf } from '@/database/bulkStatements';
 import type { Database } from '@/database/database';
 import { exhibits, tombstones } from '@/database/schema';
 import type { ExhibitRecord, Tombstone } from '@/domain/exhibits/exhibit';
-import type { ExhibitMedia } from '@/domain/sync/media';
+import type { LocalMediaState } from '@/domain/sync/media';
 
 import { exhibitColumns } from './exhibitRepository';
 
@@ -14,7 +14,7 @@ const {
   ...recordColumns
 } = exhibitColumns;
 
-/** The selection that returns an exhibit's id and its `ExhibitMedia`. */
+/** The selection that returns an exhibit's id and its `LocalMediaState`. */
 export const mediaColumns = {
   id: exhibits.id,
   photoRemoteId: exhibits.photoRemoteId,
@@ -40,7 +40,7 @@ export function findExhibitRecords(
 export function findMediaByExhibitId(
   database: Database,
   exhibitIds: readonly string[],
-): Map<string, ExhibitMedia> {
+): Map<string, LocalMediaState> {
   const rows = database
     .select(mediaColumns)
     .from(exhibits)

@@ -5,6 +5,7 @@ import type { Database } from '@/database/database';
 import { exhibits } from '@/database/schema';
 import { getYear } from '@/domain/dates/calendarDate';
 import type { Exhibit } from '@/domain/exhibits/exhibit';
+import { sumExhibitCounts } from '@/domain/patterns/aggregates';
 import { FEATURED_EXHIBIT_COUNT, resolveFeaturedIds } from '@/domain/yearInReview/featuredExhibits';
 import type { YearInReview } from '@/domain/yearInReview/yearInReview';
 
@@ -65,7 +66,7 @@ export function getYearInReview(database: Database, year: number): YearInReview 
 
   return {
     year,
-    exhibitCount: reasonCounts.reduce((total, { exhibitCount }) => total + exhibitCount, 0),
+    exhibitCount: sumExhibitCounts(reasonCounts),
     topReasonCode: topReason.reasonCode,
     topCategory: topCategory.category,
     totalPaid: getTotalPaid(database, getSettings(database).displayCurrency, year),

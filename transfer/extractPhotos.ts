@@ -1,20 +1,17 @@
 import type { ArchivedExhibit } from '@/domain/archive/manifest';
 import { getPhotoFileName } from '@/domain/exhibits/exhibitFiles';
 import { MAX_IMAGE_BYTE_COUNT } from '@/domain/transfer/limits';
-import { storeThumbnail } from '@/repositories/mediaFileRepository';
+import { type ImageServices, storeThumbnail } from '@/repositories/mediaFileRepository';
 import { UnreadableImageError } from '@/services/imageEncoder';
-import type { Services } from '@/services/services';
 
 import type { ArchiveFile } from './openImportFile';
 import { getImageEntry } from './readArchive';
 import { reportProgress, type TransferTask } from './transferTask';
 import { readZipEntry } from './zip/readZipEntry';
 
-export type PhotoServices = Pick<Services, 'fileStore' | 'imageEncoder'>;
-
 /** Returns false for an intact entry that is no image: one bad photo must not block a restore. */
 async function tryStorePhoto(
-  services: PhotoServices,
+  services: ImageServices,
   photoId: string,
   bytes: Uint8Array,
 ): Promise<boolean> {
@@ -30,7 +27,7 @@ async function tryStorePhoto(
 
 /** Stores the photos of `exhibits` one at a time, and returns their ids. */
 export async function extractPhotos(
-  services: PhotoServices,
+  services: ImageServices,
   archive: ArchiveFile,
   exhibits: readonly ArchivedExhibit[],
   task: TransferTask,

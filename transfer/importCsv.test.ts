@@ -64,7 +64,7 @@ describe('importing a CSV', () => {
     expect(listLabels()).toEqual(['1 T-shirt', '2 T-shirt', '3 T-shirt']);
   });
 
-  it('gives a row the id that earlier releases gave it', async () => {
+  it('derives an id that must stay the same in every release', async () => {
     await importCsvText(services, LAMP_CSV);
 
     expect(listStoredExhibits(services)[0].id).toBe('812a3725-e3cf-5bda-90c1-4bb6aa394527');

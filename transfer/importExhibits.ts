@@ -9,12 +9,13 @@ import {
   importPhotoIdsState,
 } from '@/repositories/importPhotoRepository';
 import { addImportedExhibits, listMuseumIds } from '@/repositories/importRepository';
+import type { ImageServices } from '@/repositories/mediaFileRepository';
 
-import { extractPhotos, type PhotoServices } from './extractPhotos';
+import { extractPhotos } from './extractPhotos';
 import type { ImportFile } from './openImportFile';
 import { reportProgress, type TransferTask } from './transferTask';
 
-type ImportDependencies = PhotoServices & { database: Database };
+type ImportDependencies = ImageServices & { database: Database };
 
 export interface ImportRequest {
   file: ImportFile;

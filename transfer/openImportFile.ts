@@ -5,7 +5,7 @@ import { TransferError } from '@/domain/transfer/transferError';
 import type { FileReader, FileStore } from '@/services/fileStore';
 
 import { type Archive, readArchive } from './readArchive';
-import { type TransferTask, yieldToEventLoop } from './transferTask';
+import { type TransferTask, yieldAndCheckCancellation } from './transferTask';
 import { isZipFile } from './zip/zipDirectory';
 
 export interface ArchiveFile extends Archive {
@@ -36,7 +36,7 @@ export async function openImportFile(
   uri: string,
   task: TransferTask,
 ): Promise<ImportFile> {
-  await yieldToEventLoop(task);
+  await yieldAndCheckCancellation(task);
   const reader = await fileStore.openReader(uri);
   try {
     return (await isZipFile(reader))

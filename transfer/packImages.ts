@@ -22,7 +22,7 @@ export interface ImageSource {
 const MAX_CONSECUTIVE_FAILURE_COUNT = 3;
 
 /** Returns a `downloadMedia` that resolves with null instead of rejecting. */
-function tolerateFailures(downloadMedia: DownloadFullSizeMedia): DownloadFullSizeMedia {
+function suppressDownloadErrors(downloadMedia: DownloadFullSizeMedia): DownloadFullSizeMedia {
   let failureCount = 0;
   return async (exhibitId, kind) => {
     if (failureCount === MAX_CONSECUTIVE_FAILURE_COUNT) return null;
@@ -44,7 +44,7 @@ export async function packImages(
   { fileStore, downloadMedia }: ImageSource,
   task: TransferTask,
 ): Promise<ArchivedExhibit[]> {
-  const tryDownload = tolerateFailures(downloadMedia);
+  const tryDownload = suppressDownloadErrors(downloadMedia);
 
   async function packImage(
     exhibit: Exhibit,

@@ -1,5 +1,6 @@
 import type { TransferPhase, TransferProgress } from '@/domain/transfer/progress';
 import { TransferError } from '@/domain/transfer/transferError';
+import { yieldToEventLoop } from '@/lib/yieldToEventLoop';
 
 export interface TransferTask {
   signal: AbortSignal;
@@ -9,14 +10,14 @@ export interface TransferTask {
 const BATCH_SIZE = 250;
 
 /** Lets the screen draw and handle taps, then rejects if the user has cancelled. */
-export async function yieldToEventLoop({ signal }: TransferTask): Promise<void> {
-  await new Promise((resolve) => setTimeout(resolve, 0));
+export async function yieldAndCheckCancellation({ signal }: TransferTask): Promise<void> {
+  await yieldToEventLoop();
   if (signal.aborted) throw new TransferError('cancelled', 'The signal of the task was aborted');
 }
 
 export function reportProgress(task: TransferTask, progress: TransferProgress): Promise<void> {
   task.onProgress(progress);
-  return yieldToEventLoop(task);
+  return yieldAndCheckCancellation(task);
 }
 
 export async function forEachBatch<Item>(

@@ -104,14 +104,14 @@ export function parseManifest(json: unknown): Manifest {
   if (version > ARCHIVE_VERSION) {
     throw new TransferError('archiveTooNew', `Version ${version} exceeds ${ARCHIVE_VERSION}`);
   }
-  return parseOrRefuse(manifestSchema, json);
+  return parseManifestValue(manifestSchema, json);
 }
 
 export function parseArchivedExhibit(json: unknown): ArchivedExhibit {
-  return parseOrRefuse(exhibitSchema, json);
+  return parseManifestValue(exhibitSchema, json);
 }
 
-function parseOrRefuse<Value>(schema: z.ZodType<Value>, json: unknown): Value {
+function parseManifestValue<Value>(schema: z.ZodType<Value>, json: unknown): Value {
   const result = schema.safeParse(json);
   if (result.success) return result.data;
   throw new TransferError('archiveDamaged', `Invalid manifest: ${z.prettifyError(result.error)}`);

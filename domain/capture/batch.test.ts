@@ -9,9 +9,13 @@ const listInputs = (queue, source = {}) =>
 
 describe('listBatchInputs', () => {
   it('shares the reason, how it left and the let-go date', () => {
-    const departure = { reasonCode: 'no_space', disposalMethod: 'donated', letGoAt: '2025-03-01' };
+    const sharedFields = {
+      reasonCode: 'no_space',
+      disposalMethod: 'donated',
+      letGoAt: '2025-03-01',
+    };
 
-    expect(listInputs([photoEntry], departure)).toMatchObject([departure]);
+    expect(listInputs([photoEntry], sharedFields)).toMatchObject([sharedFields]);
   });
 
   it('does not share the name, the note, the price or the bought date', () => {

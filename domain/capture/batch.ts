@@ -4,8 +4,8 @@ import type { CaptureEntry } from './captureEntry';
 import type { Draft } from './draft';
 import { createInputSchema, type DraftContext } from './draftValidation';
 
-/** One clear-out shares why, how and when things left. A draft's own values win. */
-function applyDeparture(draft: Draft, source: Draft): Draft {
+/** Copies the reason, disposal method and let-go date of `source` where `draft` has none. */
+function applySharedFields(draft: Draft, source: Draft): Draft {
   const usesOtherText = draft.reasonCode === null && source.reasonCode === 'other';
   return {
     ...draft,
@@ -28,7 +28,7 @@ export function listBatchInputs(
   const inputs: ExhibitInput[] = [];
   for (const { draft, photoId, pendingUri } of queue) {
     const schema = createInputSchema({ ...context, photoId }, (issue) => issue.errorCode);
-    const { data: input } = schema.safeParse(applyDeparture(draft, source));
+    const { data: input } = schema.safeParse(applySharedFields(draft, source));
     if (!input || pendingUri !== null) break;
     inputs.push(input);
   }

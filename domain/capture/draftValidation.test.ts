@@ -23,7 +23,7 @@ describe('createInputSchema', () => {
     [{ boughtAt: '2024-02-01', lastUsedAt: '2024-01-31' }, 'boughtAt', 'afterLastUsed'],
     [{ lastUsedAt: '2024-02-01', letGoAt: '2024-01-31' }, 'lastUsedAt', 'afterLetGo'],
     [{ letGoAt: '2026-06-16' }, 'letGoAt', 'inFuture'],
-  ])('rejects case %# on its field', (draft, field, errorCode) => {
+  ])('rejects %j on the field %s as %s', (draft, field, errorCode) => {
     expect(parseDraft(draft).error?.issues).toMatchObject([{ path: [field], message: errorCode }]);
   });
 

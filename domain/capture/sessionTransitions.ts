@@ -58,9 +58,9 @@ export function setStoredPhoto(
   pendingUri: string,
   photoId: string,
 ): CaptureSession {
-  const owner = listEntries(session).find((entry) => entry.pendingUri === pendingUri);
+  const pendingEntry = listEntries(session).find((entry) => entry.pendingUri === pendingUri);
   const updateEntry = (entry: CaptureEntry): CaptureEntry =>
-    entry === owner ? { ...entry, photoId, pendingUri: null } : entry;
+    entry === pendingEntry ? { ...entry, photoId, pendingUri: null } : entry;
   return {
     ...session,
     current: updateEntry(session.current),
@@ -70,20 +70,20 @@ export function setStoredPhoto(
 
 /** A form left without a photo takes the next one, and keeps what was typed. */
 export function dropUnreadablePhoto(session: CaptureSession, pendingUri: string): CaptureSession {
-  const owner = listEntries(session).find((entry) => entry.pendingUri === pendingUri);
-  if (!owner) return session;
+  const pendingEntry = listEntries(session).find((entry) => entry.pendingUri === pendingUri);
+  if (!pendingEntry) return session;
 
   const reportedSession = { ...session, unreadableCount: session.unreadableCount + 1 };
-  if (owner !== session.current) {
+  if (pendingEntry !== session.current) {
     const queue = session.queue
-      .map((entry) => (entry === owner ? { ...entry, pendingUri: null } : entry))
+      .map((entry) => (entry === pendingEntry ? { ...entry, pendingUri: null } : entry))
       .filter((entry) => !isEmptyEntry(entry));
     return { ...reportedSession, queue };
   }
 
   const [nextEntry, ...queue] = session.queue;
-  return owner.photoId === null && nextEntry && hasEmptyDraft(nextEntry)
-    ? { ...reportedSession, current: { ...nextEntry, draft: owner.draft }, queue }
+  return pendingEntry.photoId === null && nextEntry && hasEmptyDraft(nextEntry)
+    ? { ...reportedSession, current: { ...nextEntry, draft: pendingEntry.draft }, queue }
     : updateCurrentEntry(reportedSession, { pendingUri: null });
 }
 

@@ -59,8 +59,8 @@ function formatLines(rows: Cell[][], localeTag: string): string {
   // everywhere, but it makes Excel ignore the byte order mark.
   const delimiter = getDecimalMark(localeTag) === ',' ? ';' : ',';
   // Excel in another region splits at the other delimiter, which must not start a formula either.
-  const quotes = (cell: Cell): boolean => /[,;]\D/.test(String(cell));
-  return `${Papa.unparse(rows, { delimiter, quotes, escapeFormulae: FORMULA_PATTERN })}\r\n`;
+  const shouldQuoteCell = (cell: Cell): boolean => /[,;]\D/.test(String(cell));
+  return `${Papa.unparse(rows, { delimiter, quotes: shouldQuoteCell, escapeFormulae: FORMULA_PATTERN })}\r\n`;
 }
 
 export function formatCsvHeader({ language, localeTag }: CsvLocale): string {

@@ -66,15 +66,16 @@ function measureLayout(sample: string, delimiter: string): Layout {
   return { delimiter, firstRowNumber: rowIndex + 1, headerScore, cellCount };
 }
 
+function selectBetterLayout(first: Layout, second: Layout): Layout {
+  if (second.headerScore === first.headerScore)
+    return second.cellCount > first.cellCount ? second : first;
+  return second.headerScore > first.headerScore ? second : first;
+}
+
 /** Papa Parse's own guess is misled by title rows and by decimal commas. */
 function detectLayout(text: string): Layout {
-  return DELIMITERS.map((delimiter) =>
-    measureLayout(text.slice(0, SAMPLE_LENGTH), delimiter),
-  ).reduce((best, layout) =>
-    (layout.headerScore - best.headerScore || layout.cellCount - best.cellCount) > 0
-      ? layout
-      : best,
-  );
+  const sample = text.slice(0, SAMPLE_LENGTH);
+  return DELIMITERS.map((delimiter) => measureLayout(sample, delimiter)).reduce(selectBetterLayout);
 }
 
 function parseRows(text: string, { delimiter, firstRowNumber }: Layout): CsvRow[] {

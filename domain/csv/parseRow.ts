@@ -65,7 +65,7 @@ function parseDates(readCell: CellReader, { dateOrders }: RowFormat): StatedDate
 }
 
 /** Text that names no known reason or disposal method is kept in the note. */
-function parseStory(
+function parseReasonAndDisposal(
   readCell: CellReader,
 ): Pick<ExhibitInput, 'reasonCode' | 'reasonText' | 'disposalMethod'> {
   const reasonCode = findReasonCode(readCell('reason'));
@@ -128,14 +128,14 @@ export function parseRow(cells: readonly string[], format: RowFormat): ParsedRow
 
   const isSold =
     dates.letGoAt !== null && /sold/i.test(getCell(format.headers, format.mapping.letGoAt));
-  const story = parseStory(readCell);
+  const reasonAndDisposal = parseReasonAndDisposal(readCell);
   const fields = {
-    ...story,
+    ...reasonAndDisposal,
     ...price,
     ...dates,
     name: readCell('name'),
     kind: findKind(readCell('kind')) ?? 'object',
-    disposalMethod: story.disposalMethod ?? (isSold ? 'sold' : null),
+    disposalMethod: reasonAndDisposal.disposalMethod ?? (isSold ? 'sold' : null),
     letGoAt: dates.letGoAt ?? format.defaultLetGoAt ?? format.today,
     photoRemoteId: null,
   };

@@ -10,7 +10,7 @@ describe('isCalendarDate', () => {
     ['2024-3-9', false],
     ['2024-03-09T00:00:00Z', false],
     ['', false],
-  ])('judges %p as %p', (text, expected) => {
+  ])('of %p is %p', (text, expected) => {
     expect(isCalendarDate(text)).toBe(expected);
   });
 });

@@ -6,6 +6,7 @@ import {
   getUsedDayCount,
   type Lifecycle,
 } from './lifecycle';
+import { DATE_FIELDS } from './validation';
 
 export interface LifecyclePeriod {
   type: 'used' | 'untouched' | 'owned';
@@ -18,8 +19,6 @@ export interface LifecycleTimeline {
   /** The position of the last use, from 0 to 1; null when its date is unknown. */
   lastUsedFraction: number | null;
 }
-
-const MILESTONE_FIELDS = ['boughtAt', 'lastUsedAt', 'letGoAt'] as const;
 
 function listPeriods(lifecycle: Lifecycle): LifecyclePeriod[] {
   const candidates = [
@@ -47,7 +46,7 @@ export function getLifecycleTimeline(lifecycle: Lifecycle): LifecycleTimeline | 
 
   return {
     periods,
-    milestones: MILESTONE_FIELDS.flatMap((field) => {
+    milestones: DATE_FIELDS.flatMap((field) => {
       const date = lifecycle[field];
       return date === null ? [] : { field, date };
     }),

@@ -30,10 +30,13 @@ interface MediaIds {
   cutoutRemoteId: string | null;
 }
 
-export type ExhibitMedia = MediaIds & ExhibitFiles;
+export type LocalMediaState = MediaIds & ExhibitFiles;
 
 /** Returns the files of `local` that are still those of `pulled`. */
-export function getRetainedFiles(local: ExhibitMedia | undefined, pulled: MediaIds): ExhibitFiles {
+export function getRetainedFiles(
+  local: LocalMediaState | undefined,
+  pulled: MediaIds,
+): ExhibitFiles {
   const photo = local?.photoRemoteId === pulled.photoRemoteId ? local : undefined;
   const cutout = local?.cutoutRemoteId === pulled.cutoutRemoteId ? local : undefined;
   return {

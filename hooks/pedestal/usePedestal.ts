@@ -4,8 +4,6 @@ import type { ExhibitPedestal } from '@/domain/pedestals/pedestalStatus';
 import {
   cancelPedestalRequest,
   findExhibitPedestal,
-} from '@/repositories/exhibitPedestalRepository';
-import {
   type PedestalSelection,
   removePedestal,
   requestPedestals,
