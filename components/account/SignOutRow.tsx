@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { ListRow } from '@/components/ui/ListRow';
 import { Notice } from '@/components/ui/Notice';
+import { useToast } from '@/components/ui/useToast';
 import { useSignOut } from '@/hooks/sync/useAccountActions';
 import { useSyncStatus } from '@/hooks/sync/useSyncStatus';
 
@@ -12,6 +13,7 @@ export function SignOutRow(): ReactNode {
   const { t } = useTranslation('account');
   const [isConfirming, setIsConfirming] = useState(false);
   const { hasUnsyncedChanges } = useSyncStatus();
+  const { hideToast } = useToast();
   const signOut = useSignOut();
   const isLosingData = hasUnsyncedChanges || signOut.data?.status === 'confirmation_needed';
 
@@ -26,7 +28,9 @@ export function SignOutRow(): ReactNode {
         isDestructive={isLosingData}
         isBusy={signOut.isPending}
         error={signOut.isError ? t('failures.device') : undefined}
-        onConfirm={() => signOut.mutate({ isDataLossConfirmed: isLosingData })}
+        onConfirm={() =>
+          signOut.mutate({ isDataLossConfirmed: isLosingData }, { onSuccess: hideToast })
+        }
         onClose={() => setIsConfirming(false)}
         onClosed={signOut.reset}
       >

@@ -53,7 +53,7 @@ export function ReadyPedestal({ exhibit, cutoutFileName }: ReadyPedestalProps): 
 
   return (
     <ScrollView bounces={false} contentContainerStyle={{ flexGrow: 1 }}>
-      <View className="grow pb-2">
+      <View className="grow pb-4">
         <View
           aria-hidden
           style={LAYER_STYLE}
@@ -87,7 +87,7 @@ export function ReadyPedestal({ exhibit, cutoutFileName }: ReadyPedestalProps): 
         </View>
         <LabelCard exhibit={exhibit} />
       </View>
-      <BottomBar variant="plain" className="flex-row flex-wrap justify-center gap-x-2">
+      <BottomBar variant="plain" className="-mx-4 flex-row flex-wrap justify-center">
         <AdjustButton exhibitId={exhibit.id} variant="plainLight" />
         <View className="max-w-full">
           <RemovePedestalButton exhibitId={exhibit.id} />

@@ -5,6 +5,7 @@ import { useWindowDimensions, View } from 'react-native';
 import { ExhibitImage } from '@/components/exhibit/ExhibitImage';
 import { ExhibitLabel } from '@/components/exhibit/ExhibitLabel';
 import { ExhibitNumber } from '@/components/exhibit/ExhibitNumber';
+import { getTitleVariant } from '@/components/exhibit/getTitleVariant';
 import { Text } from '@/components/ui/Text';
 import type { Exhibit } from '@/domain/exhibits/exhibit';
 import type { Language } from '@/domain/locale/locale';
@@ -51,7 +52,11 @@ export function ReviewQuestion({ exhibit, previousAnswer }: ReviewQuestionProps)
         <ExhibitNumber number={exhibit.number} />
         {` · ${t(`timing.${getReviewTiming(exhibit.letGoAt, today)}`)}`}
       </Text>
-      <Text role="heading" variant="headline" className="my-2 max-w-full text-center">
+      <Text
+        role="heading"
+        variant={getTitleVariant(exhibit.title, 'headline')}
+        className="my-2 max-w-full text-center"
+      >
         <Trans
           t={t}
           i18nKey="prompt.question"

@@ -1,4 +1,9 @@
+import type { ReactNode } from 'react';
 import { Dimensions, StyleSheet, Text, TextInput, type TextProps } from 'react-native';
+
+interface ForwardRefComponent {
+  render: (props: TextProps, ref: unknown) => ReactNode;
+}
 
 function scaleTextProps(props: TextProps, fontScale: number): TextProps {
   const { fontSize, lineHeight } = StyleSheet.flatten(props.style) ?? {};
@@ -9,12 +14,14 @@ function scaleTextProps(props: TextProps, fontScale: number): TextProps {
   return { ...props, style: [props.style, scaledStyle] };
 }
 
+function isForwardRef(component: object): component is ForwardRefComponent {
+  return 'render' in component;
+}
+
 function scaleComponent(component: object, fontScale: number): void {
-  if (!('render' in component) || typeof component.render !== 'function')
-    throw new Error('Invalid component: expected a forwardRef object');
+  if (!isForwardRef(component)) throw new Error('Invalid component: expected a forwardRef object');
   const { render } = component;
-  component.render = (props: TextProps, ref: unknown): unknown =>
-    Reflect.apply(render, undefined, [scaleTextProps(props, fontScale), ref]);
+  component.render = (props, ref): ReactNode => render(scaleTextProps(props, fontScale), ref);
 }
 
 /** react-native-web has no font scale. This applies one by the rules of React Native. */

@@ -1,5 +1,6 @@
 import concurrently from 'concurrently';
 import { existsSync } from 'node:fs';
+import { z } from 'zod';
 
 import { OFFLINE_EXPO_ENVIRONMENT } from './expoEnvironment';
 
@@ -7,10 +8,19 @@ const LOOPBACK_HOSTS = ['127.0.0.1', 'localhost'];
 
 if (existsSync('.env')) process.loadEnvFile('.env');
 
-const metroPort = process.env.METRO_PORT ?? '8081';
-const apiUrl = process.env.EXPO_PUBLIC_API_URL ?? `http://127.0.0.1:${process.env.PORT ?? '4000'}`;
+const environment = z
+  .object({
+    EXPO_PUBLIC_API_URL: z.string().optional(),
+    HOST: z.string().default('127.0.0.1'),
+    METRO_PORT: z.string().default('8081'),
+    PORT: z.string().default('4000'),
+  })
+  .parse(process.env);
+
+const metroPort = environment.METRO_PORT;
+const apiUrl = environment.EXPO_PUBLIC_API_URL ?? `http://127.0.0.1:${environment.PORT}`;
 // Metro is offered to the local network only when the API is.
-const isLoopbackOnly = LOOPBACK_HOSTS.includes(process.env.HOST ?? '127.0.0.1');
+const isLoopbackOnly = LOOPBACK_HOSTS.includes(environment.HOST);
 const metroHost = isLoopbackOnly ? 'localhost' : new URL(apiUrl).hostname;
 
 console.log(`
