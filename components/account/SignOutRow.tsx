@@ -17,9 +17,15 @@ export function SignOutRow(): ReactNode {
   const signOut = useSignOut();
   const isLosingData = hasUnsyncedChanges || signOut.data?.status === 'confirmation_needed';
 
+  function openConfirmation(): void {
+    // A toast, and its Undo, would outlive the museum that it refers to.
+    hideToast();
+    setIsConfirming(true);
+  }
+
   return (
     <>
-      <ListRow icon={LogOut} label={t('signOut.label')} onPress={() => setIsConfirming(true)} />
+      <ListRow icon={LogOut} label={t('signOut.label')} onPress={openConfirmation} />
       <ConfirmSheet
         isOpen={isConfirming}
         title={t('signOut.title')}
@@ -28,9 +34,7 @@ export function SignOutRow(): ReactNode {
         isDestructive={isLosingData}
         isBusy={signOut.isPending}
         error={signOut.isError ? t('failures.device') : undefined}
-        onConfirm={() =>
-          signOut.mutate({ isDataLossConfirmed: isLosingData }, { onSuccess: hideToast })
-        }
+        onConfirm={() => signOut.mutate({ isDataLossConfirmed: isLosingData })}
         onClose={() => setIsConfirming(false)}
         onClosed={signOut.reset}
       >
