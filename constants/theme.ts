@@ -105,6 +105,9 @@ export const SHADOWS: Record<ColorScheme, Shadows> = {
   dark: { floating: '0 8px 20px #00000066' },
 };
 
+/** The side margin of screens and sheets, equal to the class `px-5`. */
+export const SCREEN_MARGIN = 20;
+
 export const RADII = { plaque: 4, thumbnail: 8, input: 12, card: 16, sheet: 28 } as const;
 
 export const DURATIONS_MS = {

@@ -28,14 +28,7 @@ export function ExportMuseumScreen({ navigation }: RootScreenProps<'ExportMuseum
     }
     return (
       <QueryView query={contentsQuery}>
-        {(counts) => (
-          <ExportOverview
-            counts={counts}
-            failure={failure}
-            onExport={startExport}
-            onCapture={() => navigation.navigate('Capture')}
-          />
-        )}
+        {(counts) => <ExportOverview counts={counts} failure={failure} onExport={startExport} />}
       </QueryView>
     );
   }

@@ -14,6 +14,7 @@ import { Text } from '@/components/ui/Text';
 import type { RestoreProgress, SyncPhase } from '@/domain/sync/syncStatus';
 import { useSyncStatus } from '@/hooks/sync/useSyncStatus';
 import { useLocale } from '@/hooks/useLocale';
+import { getProgressFraction } from '@/lib/getProgressFraction';
 
 import { useSyncDetails } from './useSyncDetails';
 
@@ -33,7 +34,7 @@ const PAUSED_PHASES = ['offline', 'unreachable', 'sign_in_needed', 'device_error
 function RestoreProgressBar({ stage, completedCount, totalCount }: RestoreProgress): ReactNode {
   const { t } = useTranslation('account');
   const { formatPercent } = useLocale();
-  const fraction = completedCount / Math.max(totalCount, 1);
+  const fraction = getProgressFraction({ completedCount, totalCount });
   return (
     <View className="gap-1.5">
       <Text variant="caption" tone="textSecondary">

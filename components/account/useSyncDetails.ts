@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { sumExhibitCounts } from '@/domain/patterns/aggregates';
 import { usePendingBackup } from '@/hooks/sync/usePendingBackup';
 import { useSyncStatus } from '@/hooks/sync/useSyncStatus';
 import { useElapsedTime } from '@/hooks/useElapsedTime';
@@ -16,8 +17,7 @@ export function useSyncDetails(): string {
   if (changeCount > 0) details.push(t('waiting.changes', { count: changeCount }));
   if (photoCount > 0) details.push(t('waiting.photos', { count: photoCount }));
   if (details.length === 0 && yearCounts) {
-    const count = yearCounts.reduce((sum, { exhibitCount }) => sum + exhibitCount, 0);
-    details.push(t('common:exhibitCount', { count }));
+    details.push(t('common:exhibitCount', { count: sumExhibitCounts(yearCounts) }));
   }
   if (elapsedTime) details.push(t(`synced.${elapsedTime.unit}`, { count: elapsedTime.count }));
   return details.join(' · ');

@@ -45,7 +45,7 @@ export const CATALOGUE_TEMPLATE = `<!doctype html>
         </div>
         {{/artwork}}
         <p class="caption"><span class="number">{{number}}</span><time>{{date}}</time></p>
-        <h3{{#isTitleLong}} class="long"{{/isTitleLong}}><b>{{heading}}</b><i>{{story}}</i></h3>
+        <h3{{#isTitleLong}} class="long"{{/isTitleLong}}><b>{{heading}}</b><i>{{suffix}}</i></h3>
         <p class="facts">{{facts}}</p>
       </article>
       {{/entries}}

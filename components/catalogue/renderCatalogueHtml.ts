@@ -9,6 +9,7 @@ import { getUsedDayCount } from '@/domain/exhibits/lifecycle';
 import { splitTitle, type TitleParts } from '@/domain/exhibits/title';
 import type { CatalogueContent, IllustratedExhibit } from '@/domain/yearInReview/catalogue';
 import type { Locale } from '@/hooks/useLocale';
+import { splitIntoBatches } from '@/lib/splitIntoBatches';
 
 import { CATALOGUE_STYLES } from './catalogueStyles';
 import { CATALOGUE_TEMPLATE } from './catalogueTemplate';
@@ -70,9 +71,7 @@ function paginateEntries(
   layout: keyof typeof ENTRIES_PER_PAGE,
   heading: string,
 ): object[] {
-  const pageSize = ENTRIES_PER_PAGE[layout];
-  return Array.from({ length: Math.ceil(allEntries.length / pageSize) }, (_, pageIndex) => {
-    const entries = allEntries.slice(pageIndex * pageSize, (pageIndex + 1) * pageSize);
+  return splitIntoBatches(allEntries, ENTRIES_PER_PAGE[layout]).map((entries) => {
     const boundaryDates = new Set([entries.at(0)?.date, entries.at(-1)?.date]);
     return { layout, heading, entries, dateRange: [...boundaryDates].join(' – ') };
   });

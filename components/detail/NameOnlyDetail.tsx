@@ -8,13 +8,12 @@ import { ExhibitImage } from '@/components/exhibit/ExhibitImage';
 import { BottomBar } from '@/components/ui/BottomBar';
 import { Button } from '@/components/ui/Button';
 import { ScreenBody } from '@/components/ui/ScreenBody';
-import { RADII } from '@/constants/theme';
+import { RADII, SCREEN_MARGIN } from '@/constants/theme';
 import type { Exhibit } from '@/domain/exhibits/exhibit';
 
 import { DetailHeader } from './DetailHeader';
 import { ExhibitDescription } from './ExhibitDescription';
 
-const SCREEN_MARGIN = 20;
 const ARTWORK_ASPECT_RATIO = 1.44;
 
 interface NameOnlyDetailProps {

@@ -8,7 +8,7 @@ import { getTitleVariant } from './getTitleVariant';
 
 interface ExhibitLabelProps extends Omit<ComponentProps<typeof Text>, 'children' | 'face'> {
   exhibit: Pick<ExhibitFields, 'title' | 'name' | 'isTitleEdited'>;
-  /** `stacked` starts the story on a new line. */
+  /** `stacked` starts the suffix on a new line. */
   layout?: 'inline' | 'stacked';
 }
 
@@ -18,12 +18,12 @@ export function ExhibitLabel({
   variant = 'cardTitle',
   ...textProps
 }: ExhibitLabelProps): ReactNode {
-  const { heading, story } = splitTitle(exhibit);
+  const { heading, suffix } = splitTitle(exhibit);
   return (
     <Text variant={getTitleVariant(exhibit.title, variant)} face="semibold" {...textProps}>
       {heading}
-      {story !== '' && (
-        <Text face="italic">{layout === 'stacked' ? `\n${story.trimStart()}` : story}</Text>
+      {suffix !== '' && (
+        <Text face="italic">{layout === 'stacked' ? `\n${suffix.trimStart()}` : suffix}</Text>
       )}
     </Text>
   );

@@ -6,9 +6,9 @@ import { Icon } from '@/components/ui/Icon';
 import { PressableScale } from '@/components/ui/PressableScale';
 import { Text } from '@/components/ui/Text';
 import { useIsLargeText } from '@/components/ui/useIsLargeText';
+import { SCREEN_MARGIN } from '@/constants/theme';
 import { useServices } from '@/hooks/useServices';
 
-const SHEET_MARGIN = 20;
 const TILE_GAP = 10;
 
 interface PictureOption<Value> {
@@ -33,7 +33,7 @@ export function PictureGrid<Value extends string>({
 }: PictureGridProps<Value>): ReactNode {
   const { haptics } = useServices();
   const columnCount = useIsLargeText() ? 2 : 3;
-  const gridWidth = useWindowDimensions().width - 2 * SHEET_MARGIN;
+  const gridWidth = useWindowDimensions().width - 2 * SCREEN_MARGIN;
   const tileWidth = Math.floor((gridWidth + TILE_GAP) / columnCount) - TILE_GAP;
 
   function selectValue(value: Value): void {

@@ -11,6 +11,7 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { LinkButton } from '@/components/ui/LinkButton';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { useSyncStatus } from '@/hooks/sync/useSyncStatus';
+import { getProgressFraction } from '@/lib/getProgressFraction';
 
 export function EmptyMuseum(): ReactNode {
   const { t } = useTranslation('gallery');
@@ -18,9 +19,7 @@ export function EmptyMuseum(): ReactNode {
   const { phase, restoreProgress } = useSyncStatus();
 
   if (phase === 'restoring') {
-    const fraction = restoreProgress?.totalCount
-      ? restoreProgress.completedCount / restoreProgress.totalCount
-      : 0;
+    const fraction = getProgressFraction(restoreProgress);
     return (
       <EmptyState
         illustration={<BellJarIllustration icon={CloudDownload} />}

@@ -14,7 +14,7 @@ import { useServices } from '@/hooks/useServices';
 import { SelectionMark } from './SelectionMark';
 import { useGridLayout } from './useGridLayout';
 
-// Below this width, most names and most stories take two lines each.
+// Below this width, most names and most title suffixes take two lines each.
 const MIN_THREE_LINE_CARD_WIDTH = 160;
 
 interface ExhibitCardProps {

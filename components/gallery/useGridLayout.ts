@@ -1,8 +1,8 @@
 import { useWindowDimensions } from 'react-native';
 
 import { useIsLargeText } from '@/components/ui/useIsLargeText';
+import { SCREEN_MARGIN } from '@/constants/theme';
 
-const SCREEN_MARGIN = 20;
 const GRID_GAP = 12;
 const MIN_TABLET_COLUMN_WIDTH = 190;
 const IMAGE_ASPECT_RATIO = 169 / 156;

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { useSaveErrorToast } from '@/components/exhibit/useSaveErrorToast';
 import { useToast } from '@/components/ui/useToast';
 import type { ExhibitInput } from '@/domain/exhibits/exhibitInput';
 import type { ExhibitSelection } from '@/hooks/gallery/useExhibitSelection';
@@ -19,8 +20,9 @@ export function useSelectionActions({
   selectedIds,
   clearSelection,
 }: ExhibitSelection): SelectionActions {
-  const { t } = useTranslation(['gallery', 'common']);
+  const { t } = useTranslation('gallery');
   const { showToast } = useToast();
+  const showSaveError = useSaveErrorToast();
   const { haptics } = useServices();
   const isOnline = useIsOnline();
   const updateExhibits = useUpdateExhibits();
@@ -33,10 +35,6 @@ export function useSelectionActions({
     haptics.playFeedback('success');
     showToast({ message });
     clearSelection();
-  }
-
-  function reportFailure(): void {
-    showToast({ message: t('common:errors.saveFailed') });
   }
 
   function reportPedestals(requestCount: number): void {
@@ -54,15 +52,15 @@ export function useSelectionActions({
         { exhibitIds, changes },
         {
           onSuccess: () => reportSuccess(t('selection.updated', { count })),
-          onError: reportFailure,
+          onError: showSaveError,
         },
       ),
     requestSelectionPedestals: () =>
-      requestPedestals.mutate(exhibitIds, { onSuccess: reportPedestals, onError: reportFailure }),
+      requestPedestals.mutate(exhibitIds, { onSuccess: reportPedestals, onError: showSaveError }),
     deleteSelection: () =>
       deleteExhibits.mutate(exhibitIds, {
         onSuccess: () => reportSuccess(t('selection.deleted', { count })),
-        onError: reportFailure,
+        onError: showSaveError,
       }),
   };
 }

@@ -1,6 +1,6 @@
+import { SCREEN_MARGIN } from '@/constants/theme';
 import { TYPE_STYLES } from '@/constants/typography';
 
-const SCREEN_MARGIN = 20;
 const TILE_GAP = 12;
 const TILE_PADDING = 21;
 const MIN_PAIRED_CONTENT_WIDTH = 110;

@@ -24,7 +24,7 @@ import { RemovePedestalButton } from './RemovePedestalButton';
 const HEADER_CLEARANCE = 60;
 // Room for the label card and one row of actions.
 const MIN_HEIGHT_BELOW_SURFACE = 320;
-const SETTLE_DISTANCE = 8;
+const ENTRANCE_OFFSET = 8;
 const LAYER_STYLE: ViewStyle = { position: 'absolute', top: 0, left: 0, right: 0, bottom: 0 };
 
 function layOutPlinth({ width, height }: Size, topInset: number): PlinthGeometry {
@@ -72,7 +72,7 @@ export function ReadyPedestal({ exhibit, cutoutFileName }: ReadyPedestalProps): 
               endY={stageHeight}
             />
           </Svg>
-          <FadeIn offsetY={-SETTLE_DISTANCE} durationMs={DURATIONS_MS.pedestal} style={LAYER_STYLE}>
+          <FadeIn offsetY={-ENTRANCE_OFFSET} durationMs={DURATIONS_MS.pedestal} style={LAYER_STYLE}>
             <StandingCutout fileName={cutoutFileName} plinth={plinth} />
           </FadeIn>
         </View>

@@ -21,7 +21,7 @@ const MIN_IMAGE_HEIGHT = 98;
 const IMAGE_ASPECT_RATIO = 6 / 7;
 // The text and buttons of the tallest prompt. On a short screen the image shrinks to fit them.
 const RESERVED_HEIGHT = 520;
-// A longer title needs two lines, and is split after the name instead of within the story.
+// A longer title needs two lines, and is split after the name instead of within the suffix.
 const MAX_INLINE_TITLE_LENGTHS: Record<Language, number> = { en: 22, es: 22, ja: 9, ko: 13 };
 
 interface ReviewQuestionProps {

@@ -8,6 +8,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { EmptyGalleryIllustration } from '@/components/artwork/EmptyGalleryIllustration';
+import { OpenCaptureButton } from '@/components/exhibit/OpenCaptureButton';
 import { BottomBar } from '@/components/ui/BottomBar';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -26,16 +27,10 @@ interface ExportOverviewProps {
   counts: TransferCounts;
   failure: TransferFailure | null;
   onExport: () => void;
-  onCapture: () => void;
 }
 
-export function ExportOverview({
-  counts,
-  failure,
-  onExport,
-  onCapture,
-}: ExportOverviewProps): ReactNode {
-  const { t } = useTranslation(['transfer', 'common']);
+export function ExportOverview({ counts, failure, onExport }: ExportOverviewProps): ReactNode {
+  const { t } = useTranslation('transfer');
   const isOnline = useIsOnline();
 
   if (counts.exhibitCount === 0) {
@@ -46,7 +41,7 @@ export function ExportOverview({
           title={t('export.emptyTitle')}
           hint={t('export.emptyHint')}
         >
-          <Button icon={Plus} label={t('common:actions.capture')} onPress={onCapture} />
+          <OpenCaptureButton />
         </EmptyState>
       </ScreenBody>
     );

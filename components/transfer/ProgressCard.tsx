@@ -6,6 +6,7 @@ import { Card } from '@/components/ui/Card';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Text } from '@/components/ui/Text';
 import type { TransferProgress } from '@/domain/transfer/progress';
+import { getProgressFraction } from '@/lib/getProgressFraction';
 
 export function ProgressCard({ progress }: { progress: TransferProgress | null }): ReactNode {
   const { t } = useTranslation('transfer');
@@ -16,10 +17,7 @@ export function ProgressCard({ progress }: { progress: TransferProgress | null }
         <Text>{label}</Text>
         {progress && <Text tone="textSecondary">{t('progress.count', { ...progress })}</Text>}
       </View>
-      <ProgressBar
-        label={label}
-        fraction={progress?.totalCount ? progress.completedCount / progress.totalCount : 0}
-      />
+      <ProgressBar label={label} fraction={getProgressFraction(progress)} />
     </Card>
   );
 }

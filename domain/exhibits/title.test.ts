@@ -44,7 +44,7 @@ describe('splitTitle', () => {
     ['Shirts I loved', 'Shirt', true, 'Shirts I loved', ''],
     ['Goodbye, old friend', 'Shirt', true, 'Goodbye, old friend', ''],
     ['Goodbye, old friend', '', true, 'Goodbye, old friend', ''],
-  ])('splits %p of the name %p', (title, name, isTitleEdited, heading, story) => {
-    expect(splitTitle({ title, name, isTitleEdited })).toEqual({ heading, story });
+  ])('splits %p of the name %p', (title, name, isTitleEdited, heading, suffix) => {
+    expect(splitTitle({ title, name, isTitleEdited })).toEqual({ heading, suffix });
   });
 });

@@ -49,10 +49,10 @@ export function regenerateTitle(
   return title === generateTitle(previous, phrases) ? previous.title : title;
 }
 
-/** A title is `heading + story`; the story keeps its leading space. */
+/** A title is `heading + suffix`; the suffix keeps its leading space. */
 export interface TitleParts {
   heading: string;
-  story: string;
+  suffix: string;
 }
 
 const SEPARATOR_PATTERN = /[,、]/;
@@ -65,12 +65,12 @@ export function splitTitle({
 }: Pick<ExhibitFields, 'title' | 'name' | 'isTitleEdited'>): TitleParts {
   const isUntitled = name === '' && !isTitleEdited;
   const nameLength = isUntitled ? title.search(SEPARATOR_PATTERN) : name.length;
-  if (nameLength <= 0 || !title.startsWith(name)) return { heading: title, story: '' };
+  if (nameLength <= 0 || !title.startsWith(name)) return { heading: title, suffix: '' };
 
   const nextCharacter = title.charAt(nameLength);
   const hasSeparator = SEPARATOR_PATTERN.test(nextCharacter);
-  if (!hasSeparator && nextCharacter !== ' ') return { heading: title, story: '' };
+  if (!hasSeparator && nextCharacter !== ' ') return { heading: title, suffix: '' };
 
   const headingLength = hasSeparator ? nameLength + 1 : nameLength;
-  return { heading: title.slice(0, headingLength), story: title.slice(headingLength) };
+  return { heading: title.slice(0, headingLength), suffix: title.slice(headingLength) };
 }
