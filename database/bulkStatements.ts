@@ -1,4 +1,4 @@
-import { getTableColumns, type SQL, sql } from 'drizzle-orm';
+import { getTableColumns, type InferColumnsDataTypes, type SQL, sql } from 'drizzle-orm';
 import type { SQLiteColumn, SQLiteTable } from 'drizzle-orm/sqlite-core';
 
 import type { Database } from './database';
@@ -16,7 +16,38 @@ export function isOneOf(column: SQLiteColumn, values: readonly (string | number)
   return sql`${column} IN (SELECT value FROM ${toJsonTable(values)})`;
 }
 
-/** Inserts `rows`, overwriting each stored row that has the same primary key. */
+function toJsonValue(column: SQLiteColumn): SQL {
+  if (column.dataType === 'boolean') return sql`json(iif(${column}, 'true', 'false'))`;
+  return column.dataType === 'json' ? sql`json(${column})` : sql`${column}`;
+}
+
+interface RowQuery<Columns> {
+  columns: Columns;
+  from: SQLiteTable;
+  where: SQL | undefined;
+  orderBy?: SQL;
+}
+
+/** Reads the rows as one JSON value, which crosses into JavaScript faster than many rows do. */
+export function selectRows<Columns extends Record<string, SQLiteColumn>>(
+  database: Database,
+  { columns, from, where, orderBy }: RowQuery<Columns>,
+): InferColumnsDataTypes<Columns>[] {
+  const members = Object.entries(columns).map(
+    ([property, column]) => sql`${property}, ${toJsonValue(column)}`,
+  );
+  const order = orderBy && sql`ORDER BY ${orderBy}`;
+  return database
+    .select({
+      json: sql<string>`json_group_array(json_object(${sql.join(members, sql`, `)}) ${order})`,
+    })
+    .from(from)
+    .where(where)
+    .all()
+    .flatMap(({ json }) => JSON.parse(json) as InferColumnsDataTypes<Columns>[]);
+}
+
+/** Inserts `rows`, overwriting each stored row that has the same primary key and differs. */
 export function upsertRows<Table extends SQLiteTable>(
   database: Database,
   table: Table,
@@ -27,7 +58,7 @@ export function upsertRows<Table extends SQLiteTable>(
   const columns = Object.entries<SQLiteColumn>(getTableColumns(table));
   const names = columns.map(([, { name }]) => name).join();
   const values = columns.map((_column, index) => `row_values ->> ${index}`).join();
-  const assignments = columns.map(([, { name }]) => `${name} = excluded.${name}`).join();
+  const newValues = columns.map(([, { name }]) => `excluded.${name}`).join();
   const valueLists = rows.map((row) => columns.map(([property]): unknown => row[property]));
 
   // Materializing parses each row once, not once for each column. Without `WHERE true`, SQLite
@@ -37,6 +68,7 @@ export function upsertRows<Table extends SQLiteTable>(
       SELECT jsonb(value) AS row_values FROM ${toJsonTable(valueLists)}
     )
     INSERT INTO ${table} (${sql.raw(names)}) SELECT ${sql.raw(values)} FROM input WHERE true
-    ON CONFLICT DO UPDATE SET ${sql.raw(assignments)}
+    ON CONFLICT DO UPDATE SET (${sql.raw(names)}) = (${sql.raw(newValues)})
+    WHERE (${sql.raw(names)}) IS NOT (${sql.raw(newValues)})
   `);
 }

@@ -20,6 +20,8 @@ export function prepareDatabase(database: Database): void {
   database.run(sql`PRAGMA foreign_keys = ON`);
   // Keeps the statement journals of bulk writes off the disk, as Android's build does by default.
   database.run(sql`PRAGMA temp_store = MEMORY`);
+  // In kibibytes. A museum of 10,000 exhibits fits; the default of 2,000 holds a fraction of it.
+  database.run(sql`PRAGMA cache_size = -24000`);
   if (schemaVersion === MIGRATIONS.length) return;
 
   database.transaction((transaction) => {

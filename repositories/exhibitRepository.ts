@@ -52,14 +52,19 @@ export function getHighestExhibitNumber(database: Database): number {
   return Math.max(...highestNumbers);
 }
 
+function addSearchColumns(exhibit: Exhibit): typeof exhibits.$inferSelect {
+  const { name, title, reasonText } = exhibit;
+  const nameAndTitle = title.includes(name) ? title : `${name} ${title}`;
+  return {
+    normalizedName: normalizeText(name),
+    normalizedText: normalizeText(`${nameAndTitle} ${reasonText ?? ''}`),
+    ...exhibit,
+  };
+}
+
 /** Writes exhibits as given, without queueing them for sync. */
 export function storeExhibits(database: Database, records: readonly Exhibit[]): void {
-  const rows = records.map((exhibit) => ({
-    ...exhibit,
-    normalizedName: normalizeText(exhibit.name),
-    normalizedText: normalizeText(`${exhibit.name} ${exhibit.title} ${exhibit.reasonText ?? ''}`),
-  }));
-  upsertRows(database, exhibits, rows);
+  upsertRows(database, exhibits, records.map(addSearchColumns));
 }
 
 /** Replaces exhibits and their reviews with tombstones, without queueing those for sync. */

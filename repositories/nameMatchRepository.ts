@@ -1,10 +1,8 @@
 import { and, eq, ne, or, type SQL, sql } from 'drizzle-orm';
 
+import { selectRows } from '@/database/bulkStatements';
 import type { Database } from '@/database/database';
 import { exhibits } from '@/database/schema';
-import type { Category } from '@/domain/categories/category';
-import type { CalendarDate } from '@/domain/dates/calendarDate';
-import type { ReasonCode } from '@/domain/exhibits/exhibit';
 import { correctTypos } from '@/domain/search/correctTypos';
 import type { NameQuery } from '@/domain/search/nameQuery';
 import {
@@ -13,13 +11,6 @@ import {
   type SearchCandidate,
 } from '@/domain/search/rankCandidates';
 import { buildGlobPatterns, isLatinWord, type SearchTerm } from '@/domain/search/searchTerm';
-
-type CandidateRow = [string, number, string, Category, ReasonCode, CalendarDate];
-
-function toCandidate(row: CandidateRow): SearchCandidate {
-  const [id, number, normalizedName, category, reasonCode, letGoAt] = row;
-  return { id, number, normalizedName, category, reasonCode, letGoAt };
-}
 
 function compareLatestFirst(left: SearchCandidate, right: SearchCandidate): number {
   if (left.letGoAt === right.letGoAt) return right.number - left.number;
@@ -55,15 +46,10 @@ function buildCandidateCondition(query: NameQuery): SQL | undefined {
 /** Latest first. */
 function listCandidates(database: Database, condition: SQL | undefined): SearchCandidate[] {
   const { id, number, normalizedName, category, reasonCode, letGoAt } = exhibits;
-  const row = sql`json_array(${id}, ${number}, ${normalizedName}, ${category}, ${reasonCode}, ${letGoAt})`;
-  // One JSON value crosses into JavaScript faster than thousands of rows.
-  return database
-    .select({ json: sql<string>`json_group_array(${row})` })
-    .from(exhibits)
-    .where(condition)
-    .all()
-    .flatMap(({ json }) => (JSON.parse(json) as CandidateRow[]).map(toCandidate))
-    .sort(compareLatestFirst);
+  const columns = { id, number, normalizedName, category, reasonCode, letGoAt };
+  return selectRows(database, { columns, from: exhibits, where: condition }).sort(
+    compareLatestFirst,
+  );
 }
 
 function listAllNames(database: Database): string[] {

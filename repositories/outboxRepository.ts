@@ -1,6 +1,6 @@
-import { and, desc, eq, isNull, sql } from 'drizzle-orm';
+import { and, eq, isNull, sql } from 'drizzle-orm';
 
-import { isOneOf, toJsonTable } from '@/database/bulkStatements';
+import { isOneOf, selectRows, toJsonTable } from '@/database/bulkStatements';
 import type { Database } from '@/database/database';
 import { exhibits, outbox, reviews, settings, tombstones } from '@/database/schema';
 
@@ -67,12 +67,12 @@ export function findQueuedIds(
  */
 export function listPendingEntries(database: Database): OutboxEntry[] {
   const { recordType, recordId, revision } = outbox;
-  return database
-    .select({ recordType, recordId, revision })
-    .from(outbox)
-    .where(isNull(outbox.errorCode))
-    .orderBy(outbox.recordType, desc(sql`rowid`))
-    .all();
+  return selectRows(database, {
+    columns: { recordType, recordId, revision },
+    from: outbox,
+    where: isNull(outbox.errorCode),
+    orderBy: sql`${recordType}, rowid DESC`,
+  });
 }
 
 /** Removes those of `entries` whose record has not been saved again. */

@@ -1,4 +1,4 @@
-import { isOneOf } from '@/database/bulkStatements';
+import { isOneOf, selectRows } from '@/database/bulkStatements';
 import type { Database } from '@/database/database';
 import { exhibits, tombstones } from '@/database/schema';
 import type { ExhibitRecord, Tombstone } from '@/domain/exhibits/exhibit';
@@ -30,11 +30,11 @@ export function findExhibitRecords(
   database: Database,
   exhibitIds: readonly string[],
 ): ExhibitRecord[] {
-  return database
-    .select(recordColumns)
-    .from(exhibits)
-    .where(isOneOf(exhibits.id, exhibitIds))
-    .all();
+  return selectRows(database, {
+    columns: recordColumns,
+    from: exhibits,
+    where: isOneOf(exhibits.id, exhibitIds),
+  });
 }
 
 export function findMediaByExhibitId(

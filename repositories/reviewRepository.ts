@@ -1,4 +1,6 @@
-import { isOneOf, upsertRows } from '@/database/bulkStatements';
+import { getTableColumns } from 'drizzle-orm';
+
+import { isOneOf, selectRows, upsertRows } from '@/database/bulkStatements';
 import type { Database } from '@/database/database';
 import { reviews } from '@/database/schema';
 import type { EditContext } from '@/domain/edits/editContext';
@@ -7,7 +9,11 @@ import { respondToReview, type Review, type ReviewResponse } from '@/domain/revi
 import { enqueueRecords } from './outboxRepository';
 
 export function findReviews(database: Database, reviewIds: readonly string[]): Review[] {
-  return database.select().from(reviews).where(isOneOf(reviews.id, reviewIds)).all();
+  return selectRows(database, {
+    columns: getTableColumns(reviews),
+    from: reviews,
+    where: isOneOf(reviews.id, reviewIds),
+  });
 }
 
 export function findReview(database: Database, reviewId: string): Review | null {

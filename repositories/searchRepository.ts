@@ -85,7 +85,9 @@ export function searchExhibits(
 ): SearchResult {
   const query = parseNameQuery(searchText, categoryLabels);
   const { similar, close } = findNameMatches(database, query);
-  const matchedIds = [...similar, ...close].map(({ id }) => id);
+  const matchedIds = [...similar, ...close]
+    .filter(({ category }) => category === query.category)
+    .map(({ id }) => id);
   return {
     searchText,
     similar: loadMatchGroup(database, similar, limits.similar),
