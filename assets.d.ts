@@ -4,11 +4,14 @@ declare module '*.jpg' {
   export default assetId;
 }
 declare module '*.png' {
-  export { default } from '*.jpg';
+  const assetId: number;
+  export default assetId;
 }
 declare module '*.ttf' {
-  export { default } from '*.jpg';
+  const assetId: number;
+  export default assetId;
 }
 declare module '*.wasm' {
-  export { default } from '*.jpg';
+  const assetId: number;
+  export default assetId;
 }

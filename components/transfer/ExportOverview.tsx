@@ -2,7 +2,6 @@ import Archive from 'lucide-react-native/icons/archive';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CloudDownload from 'lucide-react-native/icons/cloud-download';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
-import Plus from 'lucide-react-native/icons/plus';
 import Table from 'lucide-react-native/icons/table';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';

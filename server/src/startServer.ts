@@ -50,7 +50,10 @@ export async function startServer(config: Config, options: ServerOptions): Promi
   for (const plugin of plugins) await app.register(plugin);
   const worker = await startWorker(createWorkerOptions(databaseUrl, services));
 
-  closeWithGrace({ delay: SHUTDOWN_TIMEOUT_MS, logger }, async ({ err: error, signal }) => {
+  // Not an error: under npm, one Ctrl-C arrives both from the terminal and from the parent process.
+  const onSecondSignal = (signal: string): void => logger.info({ signal }, 'Stopping at once');
+  const shutdownOptions = { delay: SHUTDOWN_TIMEOUT_MS, logger, onSecondSignal };
+  closeWithGrace(shutdownOptions, async ({ err: error, signal }) => {
     if (error) logger.fatal({ err: error }, 'Stopping after an uncaught error');
     else logger.info({ signal }, 'Stopping');
     await Promise.all([app.close(), worker.stop()]);
