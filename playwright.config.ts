@@ -17,6 +17,7 @@ export default defineConfig({
   globalSetup: './e2e/support/buildPreview.ts',
   projects: [
     { name: 'flows', testDir: 'e2e/flows' },
+    { name: 'accessibility', testDir: 'e2e/accessibility' },
     { name: 'screenshots', testDir: 'e2e/screenshots' },
   ],
   fullyParallel: true,
@@ -34,7 +35,8 @@ export default defineConfig({
     screenshot: 'only-on-failure',
   },
   webServer: {
-    command: `npx expo start dev --localhost --port ${previewPort}`,
+    command: `npx expo start --localhost --port ${previewPort}`,
+    cwd: 'dev',
     url: `${previewUrl}/status`,
     env: OFFLINE_EXPO_ENVIRONMENT,
     reuseExistingServer: true,

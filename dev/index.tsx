@@ -9,6 +9,9 @@ import { App } from '@/app/App';
 
 import { DevTools } from './menu/DevTools';
 
+// This comes first because it evaluates `expo`, which installs the loader of dynamic imports.
+registerRootComponent(DevRoot);
+
 const platformModule =
   Platform.OS === 'web' ? import('./browserServices') : import('./phoneServices');
 const environmentPromise = platformModule.then((module) => module.createDevEnvironment());
@@ -29,5 +32,3 @@ function DevRoot(): ReactNode {
     </Suspense>
   );
 }
-
-registerRootComponent(DevRoot);

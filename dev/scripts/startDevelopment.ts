@@ -40,7 +40,8 @@ const { result } = concurrently(
     { name: 'server', command: serverCommand },
     {
       name: 'app',
-      command: `expo start dev --dev-client --port ${metroPort} ${isLoopbackOnly ? '--localhost' : ''}`,
+      cwd: 'dev',
+      command: `expo start --dev-client --port ${metroPort} ${isLoopbackOnly ? '--localhost' : ''}`,
       env: { ...OFFLINE_EXPO_ENVIRONMENT, EXPO_PUBLIC_API_URL: apiUrl },
     },
   ],
