@@ -1,7 +1,7 @@
 import { defineConfig } from '@playwright/test';
 import which from 'which';
 
-import { OFFLINE_EXPO_ENVIRONMENT } from './dev/scripts/expoEnvironment';
+import { EXPO_ENVIRONMENT } from './dev/scripts/expoEnvironment';
 
 const previewPort = process.env.PREVIEW_PORT ?? '8097';
 const previewUrl = `http://localhost:${previewPort}`;
@@ -35,10 +35,9 @@ export default defineConfig({
     screenshot: 'only-on-failure',
   },
   webServer: {
-    command: `npx expo start --localhost --port ${previewPort}`,
-    cwd: 'dev',
+    command: `npx expo start dev --localhost --port ${previewPort}`,
     url: `${previewUrl}/status`,
-    env: OFFLINE_EXPO_ENVIRONMENT,
+    env: EXPO_ENVIRONMENT,
     reuseExistingServer: true,
     timeout: 180_000,
   },

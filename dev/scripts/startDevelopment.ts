@@ -2,7 +2,7 @@ import concurrently from 'concurrently';
 import { existsSync } from 'node:fs';
 import { z } from 'zod';
 
-import { OFFLINE_EXPO_ENVIRONMENT } from './expoEnvironment';
+import { EXPO_ENVIRONMENT } from './expoEnvironment';
 
 const LOOPBACK_HOSTS = ['127.0.0.1', 'localhost'];
 
@@ -40,9 +40,8 @@ const { result } = concurrently(
     { name: 'server', command: serverCommand },
     {
       name: 'app',
-      cwd: 'dev',
-      command: `expo start --dev-client --port ${metroPort} ${isLoopbackOnly ? '--localhost' : ''}`,
-      env: { ...OFFLINE_EXPO_ENVIRONMENT, EXPO_PUBLIC_API_URL: apiUrl },
+      command: `expo start dev --dev-client --port ${metroPort} ${isLoopbackOnly ? '--localhost' : ''}`,
+      env: { ...EXPO_ENVIRONMENT, EXPO_PUBLIC_API_URL: apiUrl },
     },
   ],
   // The app works offline, so it keeps running when the server cannot start.

@@ -13,6 +13,8 @@ export default async function buildPreview(config: FullConfig) {
     (key) => localStorage.setItem(key, '{"isOffline":true}'),
     DEV_SETTINGS_KEY,
   );
+  // Closing the page ends the waits below, which would otherwise last until their timeout.
+  page.on('pageerror', (error) => page.close({ reason: error.message }));
   const [bundleResponse] = await Promise.all([
     page.waitForResponse(/\.bundle/, { timeout: BUILD_TIMEOUT_MS }),
     page.goto('/', { timeout: BUILD_TIMEOUT_MS }),
