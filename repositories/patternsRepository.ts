@@ -1,4 +1,4 @@
-import { and, count, desc, eq, isNotNull, sql } from 'drizzle-orm';
+import { and, count, desc, eq, inArray, isNotNull, sql } from 'drizzle-orm';
 
 import type { Database } from '@/database/database';
 import { exhibits, reviews } from '@/database/schema';
@@ -79,14 +79,15 @@ function countExhibitsByDisposalMethod(database: Database, year?: number): Dispo
 }
 
 function countGoodCalls(database: Database, year?: number): Proportion {
+  const exhibitIds = database.select({ id: exhibits.id }).from(exhibits).where(isLetGoInYear(year));
+  const isInYear = year === undefined ? undefined : inArray(reviews.id, exhibitIds);
   const [goodCalls = { matchCount: 0, totalCount: 0 }] = database
     .select({
       matchCount: sql<number>`count(*) FILTER (WHERE ${eq(reviews.answer, 'no_regret')})`,
       totalCount: count(),
     })
-    .from(exhibits)
-    .innerJoin(reviews, eq(reviews.id, exhibits.id))
-    .where(and(isLetGoInYear(year), isNotNull(reviews.answer)))
+    .from(reviews)
+    .where(and(isInYear, isNotNull(reviews.answer)))
     .all();
   return goodCalls;
 }
