@@ -59,6 +59,8 @@ module.exports = {
   // The first test of a file pays for transforming and loading the whole app.
   testTimeout: 120_000,
   maxWorkers: '100%',
+  // Each screen test file loads the whole app, and a worker with a large heap is slow to exit.
+  workerIdleMemoryLimit: '1GB',
   projects: [
     {
       ...nodeConfig,
