@@ -54,7 +54,8 @@ export async function importExhibits(
   const exhibits = selectExhibits(plan, request.shouldRestoreDeleted);
   const archive = request.file.format === 'archive' ? request.file : null;
 
-  importPhotoIdsState.write(database, listPhotoIds(exhibits));
+  const photoIds = listPhotoIds(exhibits);
+  if (photoIds.length > 0) importPhotoIdsState.write(database, photoIds);
   try {
     const storedPhotoIds = new Set(
       archive ? await extractPhotos(dependencies, archive, exhibits, task) : [],

@@ -31,6 +31,14 @@ function hasRequiredBoundaries(
   return last.isTokenEnd && (first.isTokenStart || group.table !== 'fallback');
 }
 
+function appendForms(prefixes: readonly string[], { forms }: Segment): string[] {
+  const keys: string[] = [];
+  for (const prefix of prefixes) {
+    for (const form of forms) keys.push(prefix + form);
+  }
+  return keys;
+}
+
 function findMatchesFrom(first: Segment, startIndex: number, segments: Segment[]): KeywordMatch[] {
   const index = getKeywordIndex();
   const matches: KeywordMatch[] = [];
@@ -41,7 +49,7 @@ function findMatchesFrom(first: Segment, startIndex: number, segments: Segment[]
     const tokenCount = last.tokenIndex - first.tokenIndex + 1;
     if (tokenCount > MAX_KEYWORD_TOKEN_COUNT) break;
 
-    keys = keys.flatMap((prefix) => last.forms.map((form) => prefix + form));
+    keys = appendForms(keys, last);
     // The form as typed comes first, so "glasses" is not read as the plural of "glass".
     const key = keys.find((candidate) => index.has(candidate)) ?? '';
     const group = index.get(key);

@@ -3,7 +3,7 @@ import { tokenizeText } from '@/domain/text/tokenizeText';
 
 /** The unit of matching: a whole Latin token, or one Japanese or Korean character. */
 export interface Segment {
-  forms: string[];
+  forms: readonly string[];
   tokenIndex: number;
   isTokenStart: boolean;
   isTokenEnd: boolean;

@@ -24,12 +24,11 @@ export type UnnumberedExhibit = Omit<ArchivedExhibit, 'number'>;
 
 export function createRowExhibit(
   id: string,
-  { input, answer }: ParsedRow,
+  { input, category, answer }: ParsedRow,
   { nowMs, titlePhrases }: EditContext,
 ): UnnumberedExhibit {
   const now = toTimestamp(nowMs);
   return {
-    ...toExhibitFields(input, titlePhrases),
     id,
     createdAt: now,
     updatedAt: now,
@@ -46,6 +45,7 @@ export function createRowExhibit(
     isOnPedestal: false,
     photoPath: null,
     cutoutPath: null,
+    ...toExhibitFields(input, titlePhrases, category),
   };
 }
 
@@ -55,5 +55,5 @@ export function numberByLetGoDate(exhibits: readonly UnnumberedExhibit[]): Archi
     .sort(
       (left, right) => Number(left.letGoAt > right.letGoAt) - Number(left.letGoAt < right.letGoAt),
     )
-    .map((exhibit, index) => ({ ...exhibit, number: index + 1 }));
+    .map((exhibit, index) => ({ number: index + 1, ...exhibit }));
 }

@@ -40,7 +40,9 @@ function toCells(exhibit: ArchivedExhibit, { language, localeTag }: CsvLocale): 
   const { priceMinor, priceCurrency, review } = exhibit;
   const hasPrice = priceMinor !== null && priceCurrency !== null;
   const cells: Record<(typeof EXPORTED_COLUMNS)[number], Cell> = {
-    ...exhibit,
+    number: exhibit.number,
+    name: exhibit.name,
+    title: exhibit.title,
     category: categories[exhibit.category],
     kind: kinds[exhibit.kind],
     reason: reasons[exhibit.reasonCode],
@@ -48,8 +50,12 @@ function toCells(exhibit: ArchivedExhibit, { language, localeTag }: CsvLocale): 
     disposalMethod: exhibit.disposalMethod && disposalMethods[exhibit.disposalMethod],
     price: hasPrice ? formatPriceInput(priceMinor, priceCurrency, localeTag) : null,
     currency: hasPrice ? priceCurrency : null,
+    boughtAt: exhibit.boughtAt,
+    lastUsedAt: exhibit.lastUsedAt,
+    letGoAt: exhibit.letGoAt,
     answer: review?.answer ? answers[review.answer] : null,
     photo: exhibit.photoPath,
+    id: exhibit.id,
   };
   return EXPORTED_COLUMNS.map((column) => cells[column]);
 }

@@ -1,4 +1,5 @@
 import { addDays, type CalendarDate, isCalendarDate } from '@/domain/dates/calendarDate';
+import { memoizeByText } from '@/domain/text/memoizeByText';
 import { normalizeText } from '@/domain/text/normalizeText';
 
 export const DATE_ORDERS = ['dayFirst', 'monthFirst', 'yearFirst'] as const;
@@ -94,7 +95,7 @@ function toReadings(order: DateOrder | null, [year, month, day]: DateParts): Dat
 }
 
 /** Returns every day that `cell` can mean. A time of day and its zone are ignored. */
-export function listDateReadings(cell: string): DateReading[] {
+export const listDateReadings = memoizeByText((cell): DateReading[] => {
   if (cell.length > MAX_DATE_TEXT_LENGTH) return [];
   const text = normalizeText(cell);
   const serialDayCount = SERIAL_DATE_PATTERN.exec(text)?.[1];
@@ -111,7 +112,7 @@ export function listDateReadings(cell: string): DateReading[] {
     ...toReadings('monthFirst', [third, first, second]),
     ...toReadings('yearFirst', [first, second, third]),
   ];
-}
+});
 
 /** `order` matters only where `cell` has several readings. */
 export function parseDate(cell: string, order: DateOrder): CalendarDate | null {

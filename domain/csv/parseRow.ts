@@ -36,6 +36,8 @@ export interface RowFormat {
 
 export interface ParsedRow {
   input: ExhibitInput;
+  /** The result of `resolveCategory(input)`, which is too slow to compute twice. */
+  category: Category;
   answer: ReviewAnswer | null;
 }
 
@@ -88,7 +90,7 @@ function parseCategory(text: string, inferredCategory: Category): Category {
 function parseEditedFields(
   readCell: CellReader,
   fields: Omit<ExhibitInput, 'editedTitle' | 'editedCategory'>,
-): Pick<ExhibitInput, 'editedTitle' | 'editedCategory'> {
+): Pick<ExhibitInput, 'editedTitle' | 'editedCategory'> & Pick<ParsedRow, 'category'> {
   const inferredCategory = resolveCategory({ ...fields, editedCategory: null });
   const category = parseCategory(readCell('category'), inferredCategory);
   const title = readCell('title');
@@ -98,6 +100,7 @@ function parseEditedFields(
       ({ titles }) => generateTitle({ ...fields, category }, titles) === title,
     );
   return {
+    category,
     editedTitle: isTitleGenerated ? null : title,
     editedCategory: category === inferredCategory ? null : category,
   };
@@ -113,7 +116,7 @@ function findShapeProblem(
   if (headers.length > 0 && cells.length > headers.length) return { errorCode: 'extraCells' };
   // Vitrine's own export has rows without a name, for exhibits that have only a photo.
   if (name === '' && !isUuid(readCell('id'))) return { errorCode: 'missingName' };
-  if (isTotalLabel(name) && isBlankValue(readCell('letGoAt'))) return { errorCode: 'totalRow' };
+  if (isBlankValue(readCell('letGoAt')) && isTotalLabel(name)) return { errorCode: 'totalRow' };
   return null;
 }
 
@@ -128,23 +131,27 @@ export function parseRow(cells: readonly string[], format: RowFormat): ParsedRow
 
   const isSold =
     dates.letGoAt !== null && /sold/i.test(getCell(format.headers, format.mapping.letGoAt));
-  const reasonAndDisposal = parseReasonAndDisposal(readCell);
+  const { reasonCode, reasonText, disposalMethod } = parseReasonAndDisposal(readCell);
   const fields = {
-    ...reasonAndDisposal,
-    ...price,
-    ...dates,
     name: readCell('name'),
     kind: findKind(readCell('kind')) ?? 'object',
-    disposalMethod: reasonAndDisposal.disposalMethod ?? (isSold ? 'sold' : null),
+    reasonCode,
+    reasonText,
+    disposalMethod: disposalMethod ?? (isSold ? 'sold' : null),
+    priceMinor: price.priceMinor,
+    priceCurrency: price.priceCurrency,
+    boughtAt: dates.boughtAt,
+    lastUsedAt: dates.lastUsedAt,
     letGoAt: dates.letGoAt ?? format.defaultLetGoAt ?? format.today,
     photoRemoteId: null,
   };
-  const input = { ...fields, ...parseEditedFields(readCell, fields) };
+  const { category, editedTitle, editedCategory } = parseEditedFields(readCell, fields);
 
-  const [issue] = validateExhibit({ ...input, title: input.editedTitle }, format.today);
+  const [issue] = validateExhibit({ title: editedTitle, ...fields }, format.today);
   if (issue) {
     const field = issue.field === 'reasonText' ? 'note' : issue.field;
     return { ...issue, field, value: readCell(field) };
   }
-  return { input, answer: findAnswer(readCell('answer')) };
+  const input = { editedTitle, editedCategory, ...fields };
+  return { input, category, answer: findAnswer(readCell('answer')) };
 }

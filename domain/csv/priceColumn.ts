@@ -1,6 +1,7 @@
 import { validate as isUuid } from 'uuid';
 
 import type { ExhibitFields } from '@/domain/exhibits/exhibit';
+import { isCurrencyCode } from '@/domain/prices/currencies';
 import { detectCurrency } from '@/domain/prices/detectCurrency';
 import { parsePrice } from '@/domain/prices/parsePrice';
 import { splitPriceText } from '@/domain/prices/splitPriceText';
@@ -38,6 +39,7 @@ function resolveCurrency(text: string, defaultCurrency: string): string | null {
 
 /** Returns null unless `text` is a currency and nothing else. */
 function parseCurrency(text: string, defaultCurrency: string): string | null {
+  if (isCurrencyCode(text)) return text;
   return splitPriceText(text).amountText === '' ? resolveCurrency(text, defaultCurrency) : null;
 }
 

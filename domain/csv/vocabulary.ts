@@ -1,6 +1,7 @@
 import { CATEGORIES } from '@/domain/categories/category';
 import { DISPOSAL_METHODS, EXHIBIT_KINDS, REASON_CODES } from '@/domain/exhibits/exhibit';
 import { REVIEW_ANSWERS } from '@/domain/reviews/review';
+import { memoizeByText } from '@/domain/text/memoizeByText';
 import { normalizeText } from '@/domain/text/normalizeText';
 import { CATALOGUES } from '@/locales/catalogues';
 
@@ -9,9 +10,9 @@ import synonyms from './valueSynonyms.json';
 const COMMON_MESSAGES = Object.values(CATALOGUES).map((catalogue) => catalogue.common);
 
 /** Returns one key for "Let go", "let_go" and "LetGo". */
-export function toLookupKey(text: string): string {
-  return normalizeText(text).replace(/[^\p{L}\p{N}]/gu, '');
-}
+export const toLookupKey = memoizeByText((text): string =>
+  normalizeText(text).replace(/[^\p{L}\p{N}]/gu, ''),
+);
 
 /** Each of `synonymLists` holds the terms of one language, separated by commas. */
 export function toLookupKeys(synonymLists: readonly string[]): string[] {

@@ -1,6 +1,8 @@
 import dayjs from 'dayjs';
 import utc from 'dayjs/plugin/utc';
 
+import { toTimestamp } from './timestamp';
+
 dayjs.extend(utc);
 
 /** A day as `YYYY-MM-DD`. It is the same day in every time zone, and sorts as text. */
@@ -9,13 +11,20 @@ export type CalendarDate = string;
 export const MIN_CALENDAR_DATE: CalendarDate = '1900-01-01';
 
 const CALENDAR_DATE_FORMAT = 'YYYY-MM-DD';
+const DAY_MS = 24 * 60 * 60 * 1000;
 
+// Import calls the next two for every row, and Day.js is several times slower than Date.
 export function isCalendarDate(text: string): boolean {
-  return /^\d{4}-\d{2}-\d{2}$/.test(text) && dayjs.utc(text).format(CALENDAR_DATE_FORMAT) === text;
+  if (!/^\d{4}-\d{2}-\d{2}$/.test(text)) return false;
+  const year = getYear(text);
+  const monthIndex = Number(text.slice(5, 7)) - 1;
+  // A day or month that is out of range overflows into another month.
+  const date = new Date(Date.UTC(year, monthIndex, Number(text.slice(8))));
+  return date.getUTCFullYear() === year && date.getUTCMonth() === monthIndex;
 }
 
 export function addDays(date: CalendarDate, dayCount: number): CalendarDate {
-  return dayjs.utc(date).add(dayCount, 'day').format(CALENDAR_DATE_FORMAT);
+  return toTimestamp(Date.parse(date) + dayCount * DAY_MS).slice(0, CALENDAR_DATE_FORMAT.length);
 }
 
 export function addYears(date: CalendarDate, yearCount: number): CalendarDate {

@@ -27,11 +27,11 @@ export function toExhibitFields(
 ): ExhibitFields {
   const { editedTitle, editedCategory, ...statedFields } = input;
   return {
-    ...statedFields,
     category,
     isCategoryEdited: editedCategory !== null,
-    title: editedTitle ?? generateTitle({ ...statedFields, category }, phrases),
+    title: editedTitle ?? generateTitle({ category, ...statedFields }, phrases),
     isTitleEdited: editedTitle !== null,
+    ...statedFields,
   };
 }
 

@@ -1,3 +1,5 @@
+import { memoizeByText } from '@/domain/text/memoizeByText';
+
 // Constructing an Intl.NumberFormat is a slow platform call on Hermes.
 const numberFormats = new Map<string, Intl.NumberFormat>();
 
@@ -12,9 +14,9 @@ export function getNumberFormat(
 }
 
 // Hermes on iOS has no formatToParts, so the marks are read from sample numbers.
-export function getDecimalMark(localeTag: string): string {
-  return getNumberFormat(localeTag).format(1.5).includes(',') ? ',' : '.';
-}
+export const getDecimalMark = memoizeByText((localeTag): string =>
+  getNumberFormat(localeTag).format(1.5).includes(',') ? ',' : '.',
+);
 
 export function isGroupingMark(mark: string, localeTag: string): boolean {
   return getNumberFormat(localeTag).format(1_000_000).includes(mark);

@@ -15,6 +15,8 @@ const MAX_MARKER_COUNT = 2;
 // Accounting formats write a negative amount in parentheses, or after a triangle in Japan.
 const NEGATIVE_AMOUNT = /^[-▲△](.*)$|^\((.*)\)$/;
 
+const UNMARKED_AMOUNT = /^[\d.,]*$/;
+
 // Longest first, so that "R$" is not read as "R".
 const MARKERS = [
   ...Object.entries(currencyMarkers).map(([text, codes]) => ({ text: normalizeText(text), codes })),
@@ -40,6 +42,7 @@ function removeSign(parts: PriceParts): PriceParts {
 
 function removeMarker(parts: PriceParts): PriceParts {
   const { amountText, currencyCodes } = parts;
+  if (UNMARKED_AMOUNT.test(amountText)) return parts;
   const marker = MARKERS.find(
     ({ text }) => amountText.startsWith(text) || amountText.endsWith(text),
   );
@@ -57,6 +60,9 @@ function removeMarker(parts: PriceParts): PriceParts {
 
 /** Separates the amount in `text` from the sign and currency markers on either side of it. */
 export function splitPriceText(text: string): PriceParts {
+  if (UNMARKED_AMOUNT.test(text))
+    return { amountText: text, isNegative: false, currencyCodes: null };
+
   let parts: PriceParts = {
     amountText: normalizePriceText(text),
     isNegative: false,

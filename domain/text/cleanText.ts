@@ -1,3 +1,5 @@
+import { isPrintableAscii } from './isPrintableAscii';
+
 const LINE_BREAKS_AND_TABS = /[\t\n\v\f\r\u0085\u2028\u2029]+/g;
 const CONTROL_CHARACTERS = /\p{Cc}/gu;
 const SURROGATES = /([\ud800-\udbff][\udc00-\udfff])|[\ud800-\udfff]/g;
@@ -7,6 +9,7 @@ const SURROGATES = /([\ud800-\udbff][\udc00-\udfff])|[\ud800-\udfff]/g;
  * surrogates. Format characters are kept because emoji sequences contain them.
  */
 export function cleanText(text: string): string {
+  if (isPrintableAscii(text)) return text.trim();
   return text
     .replace(SURROGATES, '$1')
     .replace(LINE_BREAKS_AND_TABS, ' ')
