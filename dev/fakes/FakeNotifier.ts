@@ -35,6 +35,10 @@ export class FakeNotifier implements Notifier {
     this.scheduled = this.scheduled.filter((notification) => notification.reviewId !== reviewId);
   };
 
+  dismissDelivered = async (): Promise<void> => {
+    this.delivered.length = 0;
+  };
+
   permission = async (): Promise<NotificationPermission> => {
     return this.currentPermission;
   };
