@@ -16,35 +16,57 @@ export function isOneOf(column: SQLiteColumn, values: readonly (string | number)
   return sql`${column} IN (SELECT value FROM ${toJsonTable(values)})`;
 }
 
-function toJsonValue(column: SQLiteColumn): SQL {
-  if (column.dataType === 'boolean') return sql`json(iif(${column}, 'true', 'false'))`;
-  return column.dataType === 'json' ? sql`json(${column})` : sql`${column}`;
+/**
+ * Returns the rows whose indexed `column` is one of `keys`, for a FROM clause. It is
+ * faster than `isOneOf`, for which SQLite first sorts the values.
+ */
+export function joinKeys(column: SQLiteColumn, keys: readonly string[]): SQL {
+  // CROSS JOIN keeps the keys in the outer loop.
+  return sql`
+    (SELECT value AS lookup_key FROM ${toJsonTable([...new Set(keys)])})
+    CROSS JOIN ${column.table} ON ${column} = lookup_key
+  `;
 }
 
-interface RowQuery<Columns> {
-  columns: Columns;
-  from: SQLiteTable;
-  where: SQL | undefined;
-  orderBy?: SQL;
+function toJsonValue({ name, dataType }: SQLiteColumn): string {
+  if (dataType === 'boolean') return `json(iif(${name}, 'true', 'false'))`;
+  return dataType === 'json' ? `json(${name})` : name;
+}
+
+type Columns = Record<string, SQLiteColumn>;
+
+interface RowQuery<Selection extends Columns> {
+  columns: Selection;
+  from: SQLiteTable | SQL;
+  where?: SQL;
 }
 
 /** Reads the rows as one JSON value, which crosses into JavaScript faster than many rows do. */
-export function selectRows<Columns extends Record<string, SQLiteColumn>>(
+export function selectRows<Selection extends Columns>(
   database: Database,
-  { columns, from, where, orderBy }: RowQuery<Columns>,
-): InferColumnsDataTypes<Columns>[] {
+  { columns, from, where = sql`true` }: RowQuery<Selection>,
+): InferColumnsDataTypes<Selection>[] {
   const members = Object.entries(columns).map(
-    ([property, column]) => sql`${property}, ${toJsonValue(column)}`,
+    ([property, column]) => `'${property}', ${toJsonValue(column)}`,
   );
-  const order = orderBy && sql`ORDER BY ${orderBy}`;
-  return database
-    .select({
-      json: sql<string>`json_group_array(json_object(${sql.join(members, sql`, `)}) ${order})`,
-    })
-    .from(from)
-    .where(where)
-    .all()
-    .flatMap(({ json }) => JSON.parse(json) as InferColumnsDataTypes<Columns>[]);
+  const { json } = database.get<{ json: string }>(sql`
+    SELECT json_group_array(json_object(${sql.raw(members.join())})) AS json
+    FROM ${from} WHERE ${where}
+  `);
+  return JSON.parse(json) as InferColumnsDataTypes<Selection>[];
+}
+
+interface KeyQuery<Selection extends Columns> extends Omit<RowQuery<Selection>, 'from'> {
+  keyColumn: SQLiteColumn;
+  keys: readonly string[];
+}
+
+export function selectRowsByKeys<Selection extends Columns>(
+  database: Database,
+  { columns, keyColumn, keys, where }: KeyQuery<Selection>,
+): InferColumnsDataTypes<Selection>[] {
+  if (keys.length === 0) return [];
+  return selectRows(database, { columns, from: joinKeys(keyColumn, keys), where });
 }
 
 /** Inserts `rows`, overwriting each stored row that has the same primary key and differs. */
@@ -57,7 +79,7 @@ export function upsertRows<Table extends SQLiteTable>(
 
   const columns = Object.entries<SQLiteColumn>(getTableColumns(table));
   const names = columns.map(([, { name }]) => name).join();
-  const values = columns.map((_column, index) => `row_values ->> ${index}`).join();
+  const values = columns.map((_column, index) => `row_values ->> '$[${index}]'`).join();
   const newValues = columns.map(([, { name }]) => `excluded.${name}`).join();
   const valueLists = rows.map((row) => columns.map(([property]): unknown => row[property]));
 

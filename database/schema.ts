@@ -84,6 +84,8 @@ export const settings = sqliteTable('settings', {
 
 /** One entry for each record that the server does not have yet. */
 export const outbox = sqliteTable('outbox', {
+  /** Ascends in the order of queueing. */
+  rowId: integer('rowid').notNull(),
   recordType: text('record_type', { enum: ['exhibit', 'review', 'settings'] }).notNull(),
   recordId: text('record_id').notNull(),
   revision: integer('revision').notNull(),

@@ -4,7 +4,7 @@ import { addTestExhibit, buildEditContext } from '@/test/support/factories';
 import { getPendingBackup, hasUnsyncedChanges } from './backupRepository';
 import { updateExhibits } from './exhibitWriteRepository';
 import { completeEntries, listPendingEntries, refuseEntry } from './outboxRepository';
-import { reconcilePhotoUploads } from './photoUploadRepository';
+import { dequeuePhotoUploads } from './photoUploadRepository';
 import { updateSettings } from './settingsRepository';
 
 it('does not count the default settings as a change', async () => {
@@ -37,7 +37,7 @@ it('does not count an uploaded photo when its exhibit is edited', async () => {
   const database = await createTestDatabase();
   const { id } = addTestExhibit(database, { photoRemoteId: 'photo' });
   completeEntries(database, listPendingEntries(database));
-  reconcilePhotoUploads(database, [id], []);
+  dequeuePhotoUploads(database, [id]);
 
   updateExhibits(database, { exhibitIds: [id], changes: { name: 'Lamp' } }, buildEditContext());
 

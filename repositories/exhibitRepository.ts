@@ -1,11 +1,11 @@
 import { desc, eq, getTableColumns, max } from 'drizzle-orm';
 
-import { isOneOf, upsertRows } from '@/database/bulkStatements';
+import { isOneOf, selectRowsByKeys, upsertRows } from '@/database/bulkStatements';
 import type { Database } from '@/database/database';
 import { exhibits, reviews, tombstones, yearCounts } from '@/database/schema';
 import type { Exhibit, Tombstone } from '@/domain/exhibits/exhibit';
-import { normalizeText } from '@/domain/text/normalizeText';
 
+import { buildExhibitRow } from './exhibitRow';
 import { dequeueRecords } from './outboxRepository';
 
 const { normalizedName, normalizedText, ...exhibitColumns } = getTableColumns(exhibits);
@@ -13,21 +13,16 @@ const { normalizedName, normalizedText, ...exhibitColumns } = getTableColumns(ex
 /** The selection that returns an `Exhibit`. */
 export { exhibitColumns };
 
-export function findExhibit(database: Database, exhibitId: string): Exhibit | null {
-  const [exhibit] = database
-    .select(exhibitColumns)
-    .from(exhibits)
-    .where(eq(exhibits.id, exhibitId))
-    .all();
-  return exhibit ?? null;
+export function findExhibits(database: Database, exhibitIds: readonly string[]): Exhibit[] {
+  return selectRowsByKeys(database, {
+    columns: exhibitColumns,
+    keyColumn: exhibits.id,
+    keys: exhibitIds,
+  });
 }
 
-export function findExhibits(database: Database, exhibitIds: readonly string[]): Exhibit[] {
-  return database
-    .select(exhibitColumns)
-    .from(exhibits)
-    .where(isOneOf(exhibits.id, exhibitIds))
-    .all();
+export function findExhibit(database: Database, exhibitId: string): Exhibit | null {
+  return findExhibits(database, [exhibitId])[0] ?? null;
 }
 
 export interface YearCount {
@@ -52,19 +47,10 @@ export function getHighestExhibitNumber(database: Database): number {
   return Math.max(...highestNumbers);
 }
 
-function addSearchColumns(exhibit: Exhibit): typeof exhibits.$inferSelect {
-  const { name, title, reasonText } = exhibit;
-  const nameAndTitle = title.includes(name) ? title : `${name} ${title}`;
-  return {
-    normalizedName: normalizeText(name),
-    normalizedText: normalizeText(`${nameAndTitle} ${reasonText ?? ''}`),
-    ...exhibit,
-  };
-}
-
 /** Writes exhibits as given, without queueing them for sync. */
 export function storeExhibits(database: Database, records: readonly Exhibit[]): void {
-  upsertRows(database, exhibits, records.map(addSearchColumns));
+  const rows = records.map((exhibit) => buildExhibitRow(exhibit, exhibit));
+  upsertRows(database, exhibits, rows);
 }
 
 /** Replaces exhibits and their reviews with tombstones, without queueing those for sync. */

@@ -1,6 +1,6 @@
-import { and, eq, isNull, sql } from 'drizzle-orm';
+import { and, eq, isNull, type SQL, sql } from 'drizzle-orm';
 
-import { isOneOf, selectRows, toJsonTable } from '@/database/bulkStatements';
+import { isOneOf, selectRows, selectRowsByKeys, toJsonTable } from '@/database/bulkStatements';
 import type { Database } from '@/database/database';
 import { exhibits, outbox, reviews, settings, tombstones } from '@/database/schema';
 
@@ -36,15 +36,16 @@ export function enqueueAllRecords(database: Database): void {
   `);
 }
 
+function isEntryOf(recordType: RecordType, recordIds: readonly string[]): SQL | undefined {
+  return and(eq(outbox.recordType, recordType), isOneOf(outbox.recordId, recordIds));
+}
+
 export function dequeueRecords(
   database: Database,
   recordType: RecordType,
   recordIds: readonly string[],
 ): void {
-  database
-    .delete(outbox)
-    .where(and(eq(outbox.recordType, recordType), isOneOf(outbox.recordId, recordIds)))
-    .run();
+  database.delete(outbox).where(isEntryOf(recordType, recordIds)).run();
 }
 
 /** Returns those of `recordIds` that have an entry, refused or not. */
@@ -53,12 +54,12 @@ export function findQueuedIds(
   recordType: RecordType,
   recordIds: readonly string[],
 ): string[] {
-  return database
-    .select({ recordId: outbox.recordId })
-    .from(outbox)
-    .where(and(eq(outbox.recordType, recordType), isOneOf(outbox.recordId, recordIds)))
-    .all()
-    .map((entry) => entry.recordId);
+  return selectRowsByKeys(database, {
+    columns: { recordId: outbox.recordId },
+    keyColumn: outbox.recordId,
+    keys: recordIds,
+    where: eq(outbox.recordType, recordType),
+  }).map((entry) => entry.recordId);
 }
 
 /**
@@ -66,30 +67,30 @@ export function findQueuedIds(
  * renumbers anything, and a restoring device receives the top of the Gallery first.
  */
 export function listPendingEntries(database: Database): OutboxEntry[] {
-  const { recordType, recordId, revision } = outbox;
-  return selectRows(database, {
-    columns: { recordType, recordId, revision },
+  const { rowId, recordType, recordId, revision } = outbox;
+  const entries = selectRows(database, {
+    columns: { rowId, recordType, recordId, revision },
     from: outbox,
     where: isNull(outbox.errorCode),
-    orderBy: sql`${recordType}, rowid DESC`,
-  });
+  }).sort((left, right) => right.rowId - left.rowId);
+  return recordType.enumValues.flatMap((type) =>
+    entries.filter((entry) => entry.recordType === type),
+  );
 }
 
 /** Removes those of `entries` whose record has not been saved again. */
 export function completeEntries(database: Database, entries: readonly OutboxEntry[]): void {
-  for (const recordType of new Set(entries.map((entry) => entry.recordType))) {
-    const revisionsById = Object.fromEntries(
-      entries
-        .filter((entry) => entry.recordType === recordType)
-        .map(({ recordId, revision }) => [recordId, revision]),
-    );
-    // CROSS JOIN makes SQLite look up each id, where it would otherwise scan the outbox.
-    database.run(sql`
-      DELETE FROM ${outbox} WHERE rowid IN (
-        SELECT ${outbox}.rowid FROM ${toJsonTable(revisionsById)} CROSS JOIN ${outbox}
-        ON record_type = ${recordType} AND record_id = key AND revision = value
-      )
-    `);
+  for (const recordType of outbox.recordType.enumValues) {
+    const typeEntries = entries.filter((entry) => entry.recordType === recordType);
+    for (const revision of new Set(typeEntries.map((entry) => entry.revision))) {
+      const recordIds = typeEntries
+        .filter((entry) => entry.revision === revision)
+        .map((entry) => entry.recordId);
+      database
+        .delete(outbox)
+        .where(and(isEntryOf(recordType, recordIds), eq(outbox.revision, revision)))
+        .run();
+    }
   }
 }
 

@@ -1,6 +1,6 @@
 import { and, desc, eq, getTableColumns, isNotNull, isNull, or, sql } from 'drizzle-orm';
 
-import { isOneOf } from '@/database/bulkStatements';
+import { isOneOf, selectRowsByKeys } from '@/database/bulkStatements';
 import type { Database } from '@/database/database';
 import { exhibits, outbox, pedestalRequests, photoUploads } from '@/database/schema';
 import { getCutoutFileName } from '@/domain/exhibits/exhibitFiles';
@@ -95,14 +95,12 @@ export function failPedestalRequest(
 }
 
 export function findQueuedRemovalIds(database: Database, exhibitIds: readonly string[]): string[] {
-  return database
-    .select()
-    .from(pedestalRequests)
-    .where(
-      and(isOneOf(pedestalRequests.exhibitId, exhibitIds), eq(pedestalRequests.action, 'remove')),
-    )
-    .all()
-    .map((request) => request.exhibitId);
+  return selectRowsByKeys(database, {
+    columns: { exhibitId: pedestalRequests.exhibitId },
+    keyColumn: pedestalRequests.exhibitId,
+    keys: exhibitIds,
+    where: eq(pedestalRequests.action, 'remove'),
+  }).map((request) => request.exhibitId);
 }
 
 /** Cut-outs cannot be pushed, so a server that may have lost them is asked to make them again. */
@@ -119,6 +117,7 @@ export function cancelExistingCutoutRequests(
   database: Database,
   exhibitIds: readonly string[],
 ): void {
+  if (exhibitIds.length === 0) return;
   database.run(sql`
     DELETE FROM ${pedestalRequests} WHERE action = 'create' AND region IS NULL AND exhibit_id IN (
       SELECT id FROM ${exhibits}

@@ -1,38 +1,25 @@
-import { and, desc, eq, gt, inArray, isNull, not, type SQL, sql } from 'drizzle-orm';
+import { and, desc, eq, gt, inArray, isNull, type SQL, sql } from 'drizzle-orm';
 
-import { isOneOf } from '@/database/bulkStatements';
+import { isOneOf, joinKeys } from '@/database/bulkStatements';
 import type { Database } from '@/database/database';
 import { exhibits, pedestalRequests, photoUploads } from '@/database/schema';
 
 export type PhotoUpload = typeof photoUploads.$inferSelect;
 
-/**
- * Applies the answer to a push of `exhibitIds`: queues each missing photo that this device holds,
- * and dequeues the other photos, which the server has or no longer needs.
- */
-export function reconcilePhotoUploads(
-  database: Database,
-  exhibitIds: readonly string[],
-  missingPhotoIds: readonly string[],
-): void {
+/** Makes the photos of `exhibitIds` ready for upload, where this device holds their files. */
+export function enqueuePhotoUploads(database: Database, exhibitIds: readonly string[]): void {
   if (exhibitIds.length === 0) return;
-  database
-    .delete(photoUploads)
-    .where(
-      and(
-        isOneOf(photoUploads.exhibitId, exhibitIds),
-        not(isOneOf(photoUploads.photoId, missingPhotoIds)),
-      ),
-    )
-    .run();
   database.run(sql`
     INSERT INTO ${photoUploads} (exhibit_id, photo_id, revision)
-    SELECT id, photo_remote_id, 1 FROM ${exhibits}
-    WHERE ${isOneOf(exhibits.id, exhibitIds)}
-      AND ${isOneOf(exhibits.photoRemoteId, missingPhotoIds)}
-      AND photo_file_name IS NOT NULL
+    SELECT id, photo_remote_id, 1 FROM ${joinKeys(exhibits.id, exhibitIds)}
+    WHERE photo_file_name IS NOT NULL
     ON CONFLICT DO UPDATE SET revision = revision + 1, error_code = NULL
   `);
+}
+
+export function dequeuePhotoUploads(database: Database, exhibitIds: readonly string[]): void {
+  if (exhibitIds.length === 0) return;
+  database.delete(photoUploads).where(isOneOf(photoUploads.exhibitId, exhibitIds)).run();
 }
 
 /** Lists the photos that a pedestal is waiting for, then the newest. */

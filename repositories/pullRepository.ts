@@ -1,6 +1,6 @@
 import { sql } from 'drizzle-orm';
 
-import { toJsonTable } from '@/database/bulkStatements';
+import { toJsonTable, upsertRows } from '@/database/bulkStatements';
 import type { Database } from '@/database/database';
 import { exhibits, tombstones } from '@/database/schema';
 import type { ExhibitRecord, Tombstone } from '@/domain/exhibits/exhibit';
@@ -9,7 +9,8 @@ import type { Review } from '@/domain/reviews/review';
 import type { Settings } from '@/domain/settings/settings';
 import { getRetainedFiles, MEDIA_FIELDS } from '@/domain/sync/media';
 
-import { storeExhibits, storeTombstones } from './exhibitRepository';
+import { storeTombstones } from './exhibitRepository';
+import { buildExhibitRow } from './exhibitRow';
 import { dequeueRecords, findQueuedIds, type RecordType } from './outboxRepository';
 import { cancelExistingCutoutRequests, findQueuedRemovalIds } from './pedestalQueueRepository';
 import { findMediaByExhibitId, findTombstones } from './recordRepository';
@@ -18,6 +19,10 @@ import { SETTINGS_ID, storeSettings } from './settingsRepository';
 
 function getIds(records: readonly { id: string }[]): string[] {
   return records.map((record) => record.id);
+}
+
+function getIdsWithCutout(records: readonly ExhibitRecord[]): string[] {
+  return getIds(records.filter((record) => record.cutoutRemoteId !== null));
 }
 
 /**
@@ -32,6 +37,7 @@ function findProtectedIds(database: Database, recordType: RecordType, ids: strin
 }
 
 function adoptNumbers(database: Database, records: readonly ExhibitRecord[]): void {
+  if (records.length === 0) return;
   const numbersById = Object.fromEntries(records.map(({ id, number }) => [id, number]));
   for (const table of [exhibits, tombstones]) {
     database.run(sql`
@@ -42,7 +48,7 @@ function adoptNumbers(database: Database, records: readonly ExhibitRecord[]): vo
 }
 
 function omitRemovedCutouts(database: Database, records: ExhibitRecord[]): ExhibitRecord[] {
-  const removalIds = new Set(findQueuedRemovalIds(database, getIds(records)));
+  const removalIds = new Set(findQueuedRemovalIds(database, getIdsWithCutout(records)));
   return records.map((record) =>
     removalIds.has(record.id) ? { ...record, cutoutRemoteId: null } : record,
   );
@@ -58,17 +64,17 @@ export function storePulledExhibits(
   const protectedRecords = records.filter(({ id }) => protectedIds.has(id));
   const otherRecords = records.filter(({ id }) => !protectedIds.has(id));
   adoptNumbers(database, protectedRecords);
-  cancelExistingCutoutRequests(database, getIds(records.filter((record) => record.cutoutRemoteId)));
+  cancelExistingCutoutRequests(database, getIdsWithCutout(records));
 
   const replacements = omitRemovedCutouts(database, otherRecords);
   const localMedia = findMediaByExhibitId(database, getIds(replacements));
-  storeExhibits(
-    database,
-    replacements.map((record) => ({
-      ...refreshGeneratedValues(record),
-      ...getRetainedFiles(localMedia.get(record.id), record),
-    })),
+  const rows = replacements.map((record) =>
+    buildExhibitRow(
+      refreshGeneratedValues(record),
+      getRetainedFiles(localMedia.get(record.id), record),
+    ),
   );
+  upsertRows(database, exhibits, rows);
 
   const hasNewMedia = Object.values(MEDIA_FIELDS).some(({ id: field }) =>
     replacements.some(

@@ -1,4 +1,6 @@
-import { isOneOf, selectRows } from '@/database/bulkStatements';
+import { getTableColumns } from 'drizzle-orm';
+
+import { selectRowsByKeys } from '@/database/bulkStatements';
 import type { Database } from '@/database/database';
 import { exhibits, tombstones } from '@/database/schema';
 import type { ExhibitRecord, Tombstone } from '@/domain/exhibits/exhibit';
@@ -30,10 +32,10 @@ export function findExhibitRecords(
   database: Database,
   exhibitIds: readonly string[],
 ): ExhibitRecord[] {
-  return selectRows(database, {
+  return selectRowsByKeys(database, {
     columns: recordColumns,
-    from: exhibits,
-    where: isOneOf(exhibits.id, exhibitIds),
+    keyColumn: exhibits.id,
+    keys: exhibitIds,
   });
 }
 
@@ -41,14 +43,18 @@ export function findMediaByExhibitId(
   database: Database,
   exhibitIds: readonly string[],
 ): Map<string, LocalMediaState> {
-  const rows = database
-    .select(mediaColumns)
-    .from(exhibits)
-    .where(isOneOf(exhibits.id, exhibitIds))
-    .all();
+  const rows = selectRowsByKeys(database, {
+    columns: mediaColumns,
+    keyColumn: exhibits.id,
+    keys: exhibitIds,
+  });
   return new Map(rows.map((row) => [row.id, row]));
 }
 
 export function findTombstones(database: Database, exhibitIds: readonly string[]): Tombstone[] {
-  return database.select().from(tombstones).where(isOneOf(tombstones.id, exhibitIds)).all();
+  return selectRowsByKeys(database, {
+    columns: getTableColumns(tombstones),
+    keyColumn: tombstones.id,
+    keys: exhibitIds,
+  });
 }

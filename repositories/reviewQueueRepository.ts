@@ -1,7 +1,7 @@
 import { and, between, count, eq, gt, gte, isNull, lt, or, type SQL, sql, sum } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/sqlite-core';
 
-import { isOneOf } from '@/database/bulkStatements';
+import { selectRowsByKeys } from '@/database/bulkStatements';
 import type { Database } from '@/database/database';
 import { exhibits, openReviewCounts, reviews } from '@/database/schema';
 import { addDays, type CalendarDate } from '@/domain/dates/calendarDate';
@@ -91,14 +91,13 @@ export function findReviewQueueStep(
   database: Database,
   queuedIds: readonly string[],
 ): ReviewQueueStep | null {
-  const openIds = new Set(
-    database
-      .select({ id: reviews.id })
-      .from(reviews)
-      .where(and(isOneOf(reviews.id, queuedIds), isNull(reviews.outcome)))
-      .all()
-      .map(({ id }) => id),
-  );
+  const openReviews = selectRowsByKeys(database, {
+    columns: { id: reviews.id },
+    keyColumn: reviews.id,
+    keys: queuedIds,
+    where: isNull(reviews.outcome),
+  });
+  const openIds = new Set(openReviews.map(({ id }) => id));
   const openReviewIds = queuedIds.filter((id) => openIds.has(id));
   const [reviewId] = openReviewIds;
   const exhibit = reviewId === undefined ? null : findExhibit(database, reviewId);

@@ -1,6 +1,6 @@
 import { getTableColumns } from 'drizzle-orm';
 
-import { isOneOf, selectRows, upsertRows } from '@/database/bulkStatements';
+import { selectRowsByKeys, upsertRows } from '@/database/bulkStatements';
 import type { Database } from '@/database/database';
 import { reviews } from '@/database/schema';
 import type { EditContext } from '@/domain/edits/editContext';
@@ -9,10 +9,10 @@ import { respondToReview, type Review, type ReviewResponse } from '@/domain/revi
 import { enqueueRecords } from './outboxRepository';
 
 export function findReviews(database: Database, reviewIds: readonly string[]): Review[] {
-  return selectRows(database, {
+  return selectRowsByKeys(database, {
     columns: getTableColumns(reviews),
-    from: reviews,
-    where: isOneOf(reviews.id, reviewIds),
+    keyColumn: reviews.id,
+    keys: reviewIds,
   });
 }
 

@@ -8,7 +8,7 @@ import {
   type RecordType,
   refuseEntry,
 } from '@/repositories/outboxRepository';
-import { reconcilePhotoUploads } from '@/repositories/photoUploadRepository';
+import { dequeuePhotoUploads, enqueuePhotoUploads } from '@/repositories/photoUploadRepository';
 import { findExhibitRecords, findTombstones } from '@/repositories/recordRepository';
 import { findReviews } from '@/repositories/reviewRepository';
 import { getSettings, SETTINGS_ID } from '@/repositories/settingsRepository';
@@ -21,11 +21,13 @@ const MAX_BATCH_SIZE = 500;
 // The device reads and sends one batch while the server merges another.
 const PUSH_CONCURRENCY = 3;
 
+type Batch = Required<Schemas['PushRequestInput']>;
+
 function getRecordIds(entries: readonly OutboxEntry[], recordType: RecordType): string[] {
   return entries.filter((entry) => entry.recordType === recordType).map((entry) => entry.recordId);
 }
 
-function readBatch(database: Database, entries: OutboxEntry[]): Schemas['PushRequestInput'] {
+function readBatch(database: Database, entries: OutboxEntry[]): Batch {
   const exhibitIds = getRecordIds(entries, 'exhibit');
   return {
     exhibits: [
@@ -37,10 +39,10 @@ function readBatch(database: Database, entries: OutboxEntry[]): Schemas['PushReq
   };
 }
 
-function storeResponse(
+function updateOutbox(
   database: Database,
   entries: OutboxEntry[],
-  { rejectedRecords, missingMediaIds }: Schemas['PushResponse'],
+  rejectedRecords: Schemas['RejectedRecord'][],
 ): void {
   const acceptedEntries: OutboxEntry[] = [];
   for (const entry of entries) {
@@ -51,17 +53,32 @@ function storeResponse(
     else acceptedEntries.push(entry);
   }
   completeEntries(database, acceptedEntries);
+}
 
-  // The response says nothing about the photo of an exhibit that was edited during the request.
-  const acceptedIds = getRecordIds(acceptedEntries, 'exhibit');
-  const editedIds = new Set(findQueuedIds(database, 'exhibit', acceptedIds));
-  const completedIds = acceptedIds.filter((id) => !editedIds.has(id));
-  reconcilePhotoUploads(database, completedIds, missingMediaIds);
+/** Queues each photo that the server is missing, and dequeues those it has or no longer needs. */
+function updatePhotoUploads(database: Database, batch: Batch, missingMediaIds: string[]): void {
+  const exhibitIds = batch.exhibits.map(({ id }) => id);
+  // The response says nothing about an exhibit that was refused, or edited during the request.
+  const queuedIds = new Set(findQueuedIds(database, 'exhibit', exhibitIds));
+  const missingPhotoIds = new Set<string | null>(missingMediaIds);
+  const idsToEnqueue: string[] = [];
+  const idsToDequeue: string[] = [];
+  for (const exhibit of batch.exhibits) {
+    if (exhibit.deletedAt !== null || queuedIds.has(exhibit.id)) continue;
+    if (missingPhotoIds.has(exhibit.photoRemoteId)) idsToEnqueue.push(exhibit.id);
+    else idsToDequeue.push(exhibit.id);
+  }
+  enqueuePhotoUploads(database, idsToEnqueue);
+  dequeuePhotoUploads(database, idsToDequeue);
 }
 
 async function pushBatch(session: Session, entries: OutboxEntry[]): Promise<void> {
-  const response = await sendBatch(session, readBatch(session.database, entries));
-  session.database.transaction((transaction) => storeResponse(transaction, entries, response));
+  const batch = readBatch(session.database, entries);
+  const { rejectedRecords, missingMediaIds } = await sendBatch(session, batch);
+  session.database.transaction((transaction) => {
+    updateOutbox(transaction, entries, rejectedRecords);
+    updatePhotoUploads(transaction, batch, missingMediaIds);
+  });
   session.onOutboxChange();
 }
 
