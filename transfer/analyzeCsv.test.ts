@@ -46,6 +46,8 @@ describe('values', () => {
     ['Price', '$1,284.50', 128450, 'USD'],
     ['Price', '1.284,50 €', 128450, 'EUR'],
     ['Price', '1.2845E+03', 128450, 'USD'],
+    ['Price', '12.845e2', 128450, 'USD'],
+    ['Price;Currency', '12;Eur.', 1200, 'EUR'],
     ['Price', '0', 0, 'USD'],
     ['Price', 'n/a', null, null],
     ['Price', '1.284\nMug;2024-03-10;2,50', 128400, 'USD'],
@@ -67,6 +69,13 @@ describe('values', () => {
       expect(await readFirstExhibit('Price', price, { defaultCurrency })).toMatchObject({
         priceCurrency,
       });
+    },
+  );
+
+  it.each(['0001-01-01', '0001/01/01', '01/01/0001', '01.01.1', '1 Jan 1'])(
+    'reads the zero date %s as unknown',
+    async (date) => {
+      expect(await readFirstExhibit('HB.purchase_time', date)).toMatchObject({ boughtAt: null });
     },
   );
 

@@ -72,7 +72,7 @@ async function convertRows(
 
   function convertRow({ rowNumber, cells }: CsvRow): void {
     const name = getCell(cells, format.mapping.name);
-    const id = identifyRow(cells);
+    const identity = identifyRow(cells);
     const row = parseRow(cells, format);
     const isUndated = !hasLetGoDate(cells, format.mapping);
     // A row that is refused only because of the chosen date still counts, so the choice stays open.
@@ -81,10 +81,10 @@ async function convertRows(
 
     if ('errorCode' in row) {
       refusedRows.push({ ...row, rowNumber, name });
-    } else if (id === null) {
+    } else if (identity === null) {
       refusedRows.push({ errorCode: 'repeatedId', rowNumber, name });
     } else if (!isUndated || format.defaultLetGoAt !== null) {
-      exhibits.push(createRowExhibit(id, row, editContext));
+      exhibits.push(createRowExhibit(identity, row, editContext));
     }
   }
 

@@ -1,9 +1,10 @@
 import { sql } from 'drizzle-orm';
 
 import { outbox } from '@/database/schema';
+import { storeExhibits } from '@/repositories/exhibitRepository';
 import { deleteExhibits } from '@/repositories/exhibitWriteRepository';
 import { findReview } from '@/repositories/reviewRepository';
-import { addTestExhibit, buildEditContext } from '@/test/support/factories';
+import { addTestExhibit, buildEditContext, buildExhibit } from '@/test/support/factories';
 import { createFakeServices } from '@/test/support/fakeServices';
 import { importCsvText, listStoredExhibits } from '@/test/support/transfer';
 
@@ -78,6 +79,14 @@ describe('importing a CSV', () => {
     expect(listLabels()).toEqual(['1 Lamp']);
   });
 
+  it('adds an inserted row that repeats an imported one in another notation', async () => {
+    await importCsvText(services, LAMP_CSV);
+
+    await importCsvText(services, LAMP_CSV.replace('\n', '\nLamp,1.2845E+03,2024-03-25\n'));
+
+    expect(listLabels()).toEqual(['1 Lamp', '2 Lamp']);
+  });
+
   it('adds nothing when the same file is imported with other choices', async () => {
     await importCsvText(services, LAMP_CSV);
 
@@ -130,6 +139,28 @@ describe('importing a CSV', () => {
     await expect(
       importCsvText(services, `Name,Let go\n${'Mug,2024-03-09\n'.repeat(1001)}`),
     ).rejects.toThrow();
+
+    expect(listLabels()).toEqual([]);
+  });
+});
+
+describe.each([
+  ['Name,Price,Let go\nLamp,1.2845E+03,2024-03-25', 'c5205730-94cc-5546-90fd-db9f0a3189f8'],
+  ['Name,Barcode,Let go\nLamp,4901234567894,2024-03-25', '99f8451d-0175-5333-956d-5335bc22df64'],
+  ['ID,Name,Let go\n007,Lamp,2024-03-25', '109a76ef-9546-52e1-ad72-2f2c45abf4a3'],
+])('%j, which release 1.0.0 imported', (text, id) => {
+  beforeEach(() => storeExhibits(services.database, [buildExhibit({ id, name: 'Lamp' })]));
+
+  it('is not added again', async () => {
+    await importCsvText(services, text);
+
+    expect(listLabels()).toEqual(['1 Lamp']);
+  });
+
+  it('stays deleted', async () => {
+    deleteAllExhibits();
+
+    await importCsvText(services, text);
 
     expect(listLabels()).toEqual([]);
   });

@@ -2,7 +2,7 @@ import type { Database } from '@/database/database';
 import type { ArchivedExhibit } from '@/domain/archive/manifest';
 import { getYear } from '@/domain/dates/calendarDate';
 import type { EditContext } from '@/domain/edits/editContext';
-import { planImport, selectExhibits } from '@/domain/transfer/importPlan';
+import { type ImportedExhibit, planImport, selectExhibits } from '@/domain/transfer/importPlan';
 import type { ImportResult } from '@/domain/transfer/results';
 import {
   deleteUnusedImportPhotos,
@@ -19,7 +19,7 @@ type ImportDependencies = ImageServices & { database: Database };
 
 export interface ImportRequest {
   file: ImportFile;
-  exhibits: readonly ArchivedExhibit[];
+  exhibits: readonly ImportedExhibit[];
   shouldRestoreDeleted: boolean;
 }
 

@@ -1,14 +1,15 @@
-import type { ArchivedExhibit } from '@/domain/archive/manifest';
 import { toTimestamp } from '@/domain/dates/timestamp';
 import type { EditContext } from '@/domain/edits/editContext';
 import { toExhibitFields } from '@/domain/exhibits/exhibitInput';
 import { getRegularDueDate } from '@/domain/reviews/review';
+import type { ImportedExhibit } from '@/domain/transfer/importPlan';
 
 import type { ParsedRow } from './parseRow';
+import type { RowIdentity } from './rowIdentity';
 
 // A row has no edit history. At 0 it loses every merge with an account that has the same exhibit,
 // so importing an old CSV and then signing in cannot remove that exhibit's photo or later edits.
-const UNEDITED_GROUPS: ArchivedExhibit['editedAt'] = {
+const UNEDITED_GROUPS: ImportedExhibit['editedAt'] = {
   name: 0,
   title: 0,
   kind: 0,
@@ -20,16 +21,17 @@ const UNEDITED_GROUPS: ArchivedExhibit['editedAt'] = {
   photo: 0,
 };
 
-export type UnnumberedExhibit = Omit<ArchivedExhibit, 'number'>;
+export type UnnumberedExhibit = Omit<ImportedExhibit, 'number'>;
 
 export function createRowExhibit(
-  id: string,
+  { id, legacyId }: RowIdentity,
   { input, category, answer }: ParsedRow,
   { nowMs, titlePhrases }: EditContext,
 ): UnnumberedExhibit {
   const now = toTimestamp(nowMs);
   return {
     id,
+    legacyId,
     createdAt: now,
     updatedAt: now,
     editedAt: UNEDITED_GROUPS,
@@ -50,7 +52,7 @@ export function createRowExhibit(
 }
 
 /** Exhibits of the same day keep the order of their rows. */
-export function numberByLetGoDate(exhibits: readonly UnnumberedExhibit[]): ArchivedExhibit[] {
+export function numberByLetGoDate(exhibits: readonly UnnumberedExhibit[]): ImportedExhibit[] {
   return [...exhibits]
     .sort(
       (left, right) => Number(left.letGoAt > right.letGoAt) - Number(left.letGoAt < right.letGoAt),

@@ -1,5 +1,5 @@
-import type { ArchivedExhibit } from '@/domain/archive/manifest';
 import type { DateField } from '@/domain/exhibits/validation';
+import type { ImportedExhibit } from '@/domain/transfer/importPlan';
 
 import type { DateSample } from './dateOrder';
 import type { RefusedRow } from './rowProblem';
@@ -16,7 +16,7 @@ export interface CsvAnalysis {
   dateOrderQuestions: DateOrderQuestion[];
   /** False while a question is open or no column has the name. The rows are then not read. */
   isComplete: boolean;
-  exhibits: ArchivedExhibit[];
+  exhibits: ImportedExhibit[];
   refusedRows: RefusedRow[];
   undatedRowCount: number;
 }

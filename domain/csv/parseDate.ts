@@ -14,6 +14,7 @@ export interface DateReading {
 type DateParts = [year: string, month: string, day: string];
 
 const MAX_DATE_TEXT_LENGTH = 60;
+const MAX_DAY_OF_MONTH = 31;
 
 // Excel's own rule: 49 is 2049 and 50 is 1950.
 const TWO_DIGIT_YEAR_PIVOT = 50;
@@ -114,8 +115,13 @@ export const listDateReadings = memoizeByText((cell): DateReading[] => {
   ];
 });
 
-/** `order` matters only where `cell` has several readings. */
+/** Falls back on another reading where `cell` has none in `order`. */
 export function parseDate(cell: string, order: DateOrder): CalendarDate | null {
   const readings = listDateReadings(cell);
-  return (readings.find((reading) => reading.order === order) ?? readings[0])?.date ?? null;
+  // "31/4/24" is a mistyped day rather than 24 April 2031.
+  const canStartWithDay = parseInt(cell, 10) <= MAX_DAY_OF_MONTH;
+  const reading =
+    readings.find((candidate) => candidate.order === order) ??
+    readings.find((candidate) => candidate.order !== 'yearFirst' || !canStartWithDay);
+  return reading?.date ?? null;
 }

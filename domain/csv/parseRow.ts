@@ -45,7 +45,8 @@ type CellReader = (field: CsvField) => string;
 type StatedDates = Record<DateField, CalendarDate | null>;
 
 // How databases write "no date": Go's zero time, which Homebox has, and MySQL's zero date.
-const ZERO_DATE_PATTERN = /^000[01]-/;
+// A spreadsheet can move the year to the end.
+const ZERO_DATE_PATTERN = /^000[01][-/.]|^0?1[-/. ]\w{1,3}[-/. ](?:000)?1$/;
 
 function isBlankDate(text: string): boolean {
   return isBlankValue(text) || ZERO_DATE_PATTERN.test(text);

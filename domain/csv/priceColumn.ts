@@ -10,11 +10,11 @@ import { HEADER_SUFFIX_PATTERN } from './columnMapping';
 import type { CsvOptions } from './csvOptions';
 import { type CsvTable, getCell, splitHeader } from './csvTable';
 import type { RowProblem } from './rowProblem';
+import { expandScientificNotation } from './scientificNotation';
 import { isBlankValue } from './vocabulary';
 
 const DECIMAL_COMMA_LOCALE = 'es-ES';
 const DECIMAL_POINT_LOCALE = 'en-US';
-const SCIENTIFIC_NOTATION_PATTERN = /^\d([.,]\d+)?e[+-]\d+$/i;
 
 export interface PriceFormat {
   /** A locale with the column's decimal mark, which decides what "1.234" means. */
@@ -40,7 +40,9 @@ function resolveCurrency(text: string, defaultCurrency: string): string | null {
 /** Returns null unless `text` is a currency and nothing else. */
 function parseCurrency(text: string, defaultCurrency: string): string | null {
   if (isCurrencyCode(text)) return text;
-  return splitPriceText(text).amountText === '' ? resolveCurrency(text, defaultCurrency) : null;
+  const { amountText } = splitPriceText(text);
+  // An abbreviation can end in a full stop: "Eur."
+  return amountText === '' || amountText === '.' ? resolveCurrency(text, defaultCurrency) : null;
 }
 
 function detectNumberLocale(table: CsvTable, { mapping, hasHeader }: CsvOptions): string | null {
@@ -87,8 +89,9 @@ export function parsePriceCells(
   if (priceCurrency === null)
     return { errorCode: 'unknownCurrency', field: 'currency', value: currencyText };
 
-  const result = SCIENTIFIC_NOTATION_PATTERN.test(priceText)
-    ? parsePrice(String(Number(priceText.replace(',', '.'))), priceCurrency, DECIMAL_POINT_LOCALE)
+  const expandedText = expandScientificNotation(priceText);
+  const result = expandedText
+    ? parsePrice(expandedText, priceCurrency, DECIMAL_POINT_LOCALE)
     : parsePrice(priceText, priceCurrency, format.localeTag);
   if ('errorCode' in result) return { ...result, field: 'price', value: priceText };
   return result.priceMinor === 0 && format.isZeroUnknown

@@ -2,6 +2,11 @@ import type { ArchivedExhibit } from '@/domain/archive/manifest';
 
 import { deriveId } from './deriveId';
 
+export interface ImportedExhibit extends ArchivedExhibit {
+  /** The id that release 1.0.0 gave this CSV row, if it differs from `id`. */
+  legacyId?: string;
+}
+
 export interface MuseumIds {
   exhibitIds: ReadonlySet<string>;
   tombstoneIds: ReadonlySet<string>;
@@ -22,12 +27,30 @@ function resolveExhibitId(exhibitId: string, tombstoneIds: ReadonlySet<string>):
   return resolvedId;
 }
 
-export function planImport(exhibits: readonly ArchivedExhibit[], museumIds: MuseumIds): ImportPlan {
+function isKnownId(id: string, { exhibitIds, tombstoneIds }: MuseumIds): boolean {
+  return exhibitIds.has(id) || tombstoneIds.has(id);
+}
+
+/** A row keeps its legacy id if the museum knows that id and no earlier row has it. */
+function applyLegacyIds(
+  exhibits: readonly ImportedExhibit[],
+  museumIds: MuseumIds,
+): ArchivedExhibit[] {
+  const assignedIds = new Set<string>();
+  return exhibits.map((exhibit) => {
+    const { id, legacyId } = exhibit;
+    const hasLegacyId = legacyId && isKnownId(legacyId, museumIds) && !assignedIds.has(legacyId);
+    assignedIds.add(hasLegacyId ? legacyId : id);
+    return hasLegacyId ? { ...exhibit, id: legacyId } : exhibit;
+  });
+}
+
+export function planImport(exhibits: readonly ImportedExhibit[], museumIds: MuseumIds): ImportPlan {
   const plan: ImportPlan = { newExhibits: [], deletedExhibits: [], existingCount: 0 };
   const usedExhibitIds = new Set(museumIds.exhibitIds);
   const usedPhotoIds = new Set(museumIds.photoIds);
 
-  for (const exhibit of exhibits) {
+  for (const exhibit of applyLegacyIds(exhibits, museumIds)) {
     const id = resolveExhibitId(exhibit.id, museumIds.tombstoneIds);
     if (usedExhibitIds.has(id)) {
       plan.existingCount += 1;
