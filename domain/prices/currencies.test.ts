@@ -12,15 +12,22 @@ it.each(['ANG', 'BGN', 'HRK', 'ZWL', 'CLF', 'XAU', 'XXX', 'usd', ''])(
   },
 );
 
+it.each(['USD', 'ZZZ'])('gives %s 2 minor digits', (code) => {
+  expect(getMinorDigitCount(code)).toBe(2);
+});
+
+// As in ISO 4217 after amendment 180, without funds, metals and accounting units.
+it('lists 155 currencies', () => {
+  expect(CURRENCY_CODES).toHaveLength(155);
+});
+
 it.each([
-  ['USD', 2],
-  ['JPY', 0],
-  ['KRW', 0],
-  ['CLP', 0],
-  ['KWD', 3],
-  ['ZZZ', 2],
-])('gives %s %d minor digits', (code, expected) => {
-  expect(getMinorDigitCount(code)).toBe(expected);
+  [0, 'BIF CLP DJF GNF ISK JPY KMF KRW PYG RWF UGX VND VUV XAF XOF XPF'],
+  [3, 'BHD IQD JOD KWD LYD OMR TND'],
+])('gives %d minor digits to exactly %s', (digitCount, expected) => {
+  const codes = CURRENCY_CODES.filter((code) => getMinorDigitCount(code) === digitCount);
+
+  expect(codes.join(' ')).toBe(expected);
 });
 
 it('maps currency markers only to listed currencies', () => {
