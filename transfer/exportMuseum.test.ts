@@ -99,4 +99,17 @@ describe('exportMuseum', () => {
       await expect(exportArchive(services)).rejects.toThrow('ENOSPC');
     },
   );
+
+  it('stops at once when it is cancelled during a stalled download', async () => {
+    storeExhibits(services.database, [
+      buildExhibit({ photoRemoteId: services.crypto.createUuid() }),
+    ]);
+    const controller = new AbortController();
+    const task = { ...createTestTask(), signal: controller.signal };
+    const downloadMedia = () => new Promise(() => setTimeout(() => controller.abort()));
+
+    await expect(exportArchive(services, { downloadMedia, task })).rejects.toMatchObject({
+      code: 'cancelled',
+    });
+  });
 });

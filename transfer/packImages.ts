@@ -1,11 +1,11 @@
 import { getImageBaseName, toArchivedExhibit } from '@/domain/archive/archivedExhibit';
 import type { ArchivedExhibit } from '@/domain/archive/manifest';
 import type { Exhibit } from '@/domain/exhibits/exhibit';
-import type { DownloadFullSizeMedia, MediaKind } from '@/domain/sync/media';
+import { type DownloadFullSizeMedia, MEDIA_FIELDS, type MediaKind } from '@/domain/sync/media';
 import type { ExportRecord } from '@/repositories/exportRepository';
 import type { FileStore } from '@/services/fileStore';
 
-import { reportProgress, type TransferTask } from './transferTask';
+import { raceWithCancellation, reportProgress, type TransferTask } from './transferTask';
 import type { ZipWriter } from './zip/ZipWriter';
 
 export type ExportFileStore = Pick<
@@ -51,8 +51,10 @@ export async function packImages(
     kind: MediaKind,
     path: string,
   ): Promise<string | null> {
-    if (exhibit[`${kind}RemoteId`] === null) return null;
-    const fileName = exhibit[`${kind}FileName`] ?? (await tryDownload(exhibit.id, kind));
+    const fields = MEDIA_FIELDS[kind];
+    if (exhibit[fields.id] === null) return null;
+    const fileName =
+      exhibit[fields.full] ?? (await raceWithCancellation(task, tryDownload(exhibit.id, kind)));
     if (fileName === null) return null;
     // Sync can delete a file while the export runs. It then counts as missing.
     const bytes = await fileStore.readBytes(fileStore.getMediaUri(fileName)).catch(() => null);

@@ -9,10 +9,29 @@ export interface TransferTask {
 
 const BATCH_SIZE = 250;
 
+function createCancellationError(): TransferError {
+  return new TransferError('cancelled', 'The signal of the task was aborted');
+}
+
 /** Lets the screen draw and handle taps, then rejects if the user has cancelled. */
 export async function yieldAndCheckCancellation({ signal }: TransferTask): Promise<void> {
   await yieldToEventLoop();
-  if (signal.aborted) throw new TransferError('cancelled', 'The signal of the task was aborted');
+  if (signal.aborted) throw createCancellationError();
+}
+
+/** Rejects as soon as the user cancels, without waiting for `operation`. */
+export function raceWithCancellation<Result>(
+  { signal }: TransferTask,
+  operation: Promise<Result>,
+): Promise<Result> {
+  return new Promise((resolve, reject) => {
+    const handleAbort = (): void => reject(createCancellationError());
+    if (signal.aborted) handleAbort();
+    signal.addEventListener('abort', handleAbort);
+    void operation
+      .then(resolve, reject)
+      .finally(() => signal.removeEventListener('abort', handleAbort));
+  });
 }
 
 export function reportProgress(task: TransferTask, progress: TransferProgress): Promise<void> {
