@@ -1,6 +1,7 @@
-import { count, eq, getTableColumns } from 'drizzle-orm';
+import { count, getTableColumns } from 'drizzle-orm';
 import { z } from 'zod';
 
+import { selectRows } from '@/database/bulkStatements';
 import type { Database } from '@/database/database';
 import { exhibits, pedestalRequests, reviews } from '@/database/schema';
 import type { ArchivedExhibit } from '@/domain/archive/manifest';
@@ -32,17 +33,19 @@ export function countMuseumContents(database: Database): TransferCounts {
 }
 
 export function listExportRecords(database: Database): ExportRecord[] {
-  const { id, ...reviewColumns } = getTableColumns(reviews);
-  return database
-    .select({ exhibit: exhibitColumns, review: reviewColumns, request: pedestalRequests })
-    .from(exhibits)
-    .leftJoin(reviews, eq(reviews.id, exhibits.id))
-    .leftJoin(pedestalRequests, eq(pedestalRequests.exhibitId, exhibits.id))
-    .orderBy(exhibits.number)
-    .all()
-    .map(({ exhibit, review, request }) => ({
-      exhibit,
-      review,
-      isOnPedestal: ['ready', 'pending'].includes(getPedestalState(exhibit, request)),
-    }));
+  const reviewRows = selectRows(database, { columns: getTableColumns(reviews), from: reviews });
+  const reviewsById = new Map(reviewRows.map(({ id, ...review }) => [id, review]));
+  const requests = database.select().from(pedestalRequests).all();
+  const requestsById = new Map(requests.map((request) => [request.exhibitId, request]));
+
+  return selectRows(database, { columns: exhibitColumns, from: exhibits })
+    .sort((left, right) => left.number - right.number)
+    .map((exhibit) => {
+      const pedestalState = getPedestalState(exhibit, requestsById.get(exhibit.id) ?? null);
+      return {
+        exhibit,
+        review: reviewsById.get(exhibit.id) ?? null,
+        isOnPedestal: pedestalState === 'ready' || pedestalState === 'pending',
+      };
+    });
 }
