@@ -3,65 +3,39 @@ import { and, count, desc, eq, inArray, isNotNull, sql } from 'drizzle-orm';
 import type { Database } from '@/database/database';
 import { exhibits, reviews } from '@/database/schema';
 import type { DisposalMethod } from '@/domain/exhibits/exhibit';
-import { computeMedian, sumExhibitCounts } from '@/domain/patterns/aggregates';
+import { sumExhibitCounts } from '@/domain/patterns/aggregates';
 import {
-  type CategoryLifespan,
   type DisposalCount,
-  MAX_BARELY_USED_DAYS,
   MIN_PATTERN_EXHIBIT_COUNT,
   type Patterns,
   type YearPreview,
 } from '@/domain/patterns/patterns';
 import type { Proportion } from '@/domain/patterns/proportion';
+import { type CategoryUsage, summarizeUsage } from '@/domain/patterns/usage';
 
 import { listYearCounts, type YearCount } from './exhibitRepository';
 import { getSettings } from './settingsRepository';
 import { countExhibitsByReason, getTotalPaid, isLetGoInYear } from './statisticsRepository';
 import { listRankedExhibits } from './yearInReviewRepository';
 
-// Each is NULL when one of its dates is missing, and aggregates skip NULL.
 const usedDays = sql`julianday(${exhibits.lastUsedAt}) - julianday(${exhibits.boughtAt})`;
 const ownedDays = sql`julianday(${exhibits.letGoAt}) - julianday(${exhibits.boughtAt})`;
 
-function getUsage(
-  database: Database,
-  year?: number,
-): Pick<Patterns, 'barelyUsed' | 'timeTogether'> {
-  const [usage = { exhibitCount: 0, barelyUsedCount: 0, meanDays: null }] = database
-    .select({
-      exhibitCount: count(),
-      barelyUsedCount: sql<number>`count(*) FILTER (WHERE ifnull(${usedDays}, 0) <= ${MAX_BARELY_USED_DAYS})`,
-      meanDays: sql<number | null>`avg(${ownedDays})`,
-    })
-    .from(exhibits)
-    .where(and(isLetGoInYear(year), isNotNull(exhibits.boughtAt)))
-    .all();
-  return {
-    barelyUsed: { matchCount: usage.barelyUsedCount, totalCount: usage.exhibitCount },
-    timeTogether: { meanDays: usage.meanDays, exhibitCount: usage.exhibitCount },
-  };
-}
-
-/** Longest first. */
-function listLifespans(database: Database, year?: number): CategoryLifespan[] {
+function listCategoryUsages(database: Database, year?: number): CategoryUsage[] {
   return database
     .select({
       category: exhibits.category,
+      exhibitCount: count(),
+      totalOwnedDays: sql<number>`total(${ownedDays})`,
       // The default build of SQLite has no median function.
-      dayCounts: sql`json_group_array(CAST(${usedDays} AS INTEGER))`.mapWith(
-        (json: string) => JSON.parse(json) as number[],
-      ),
+      usedDayCounts: sql`
+        json_group_array(CAST(${usedDays} AS INTEGER)) FILTER (WHERE ${isNotNull(exhibits.lastUsedAt)})
+      `.mapWith((json: string) => JSON.parse(json) as number[]),
     })
     .from(exhibits)
-    .where(and(isLetGoInYear(year), isNotNull(exhibits.boughtAt), isNotNull(exhibits.lastUsedAt)))
+    .where(and(isLetGoInYear(year), isNotNull(exhibits.boughtAt)))
     .groupBy(exhibits.category)
-    .all()
-    .map(({ category, dayCounts }) => ({
-      category,
-      medianUsedDays: computeMedian(dayCounts),
-      exhibitCount: dayCounts.length,
-    }))
-    .sort((left, right) => right.medianUsedDays - left.medianUsedDays);
+    .all();
 }
 
 /** Most common first. */
@@ -112,9 +86,8 @@ export function getPatterns(database: Database, requestedYear?: number): Pattern
     selectableYears: selectableYearCounts.map((candidate) => candidate.year),
     exhibitCount: yearCount?.exhibitCount ?? museumExhibitCount,
     reasonCounts: countExhibitsByReason(database, year),
-    ...getUsage(database, year),
+    ...summarizeUsage(listCategoryUsages(database, year)),
     totalPaid: getTotalPaid(database, getSettings(database).displayCurrency, year),
-    lifespans: listLifespans(database, year),
     disposalCounts: countExhibitsByDisposalMethod(database, year),
     goodCalls: countGoodCalls(database, year),
     yearPreview: findYearPreview(database, yearCount ?? yearCounts[0]),
