@@ -4,6 +4,7 @@ import { refreshGeneratedValues } from './refreshGeneratedValues';
 
 const { editedAt } = buildExhibit();
 const RENAMED = { name: 'Blender', editedAt: { ...editedAt, name: editedAt.name + 1000 } };
+const REASON_EDITED = { editedAt: { ...editedAt, reason: editedAt.reason + 1000 } };
 
 describe('the title of a merged exhibit', () => {
   it.each([
@@ -19,6 +20,21 @@ describe('the title of a merged exhibit', () => {
       'keeps the text of Other',
       { ...RENAMED, title: 'Mixer, too loud', reasonCode: 'other', reasonText: 'too loud' },
       'Blender, too loud',
+    ],
+    [
+      'follows a replaced text of Other',
+      { ...REASON_EDITED, title: 'Wool sweater, itchy', reasonCode: 'other', reasonText: 'moths' },
+      'Wool sweater, moths',
+    ],
+    [
+      'keeps its separator before a replaced text of Other',
+      { ...REASON_EDITED, name: '傘', title: '傘、重い', reasonCode: 'other', reasonText: '派手' },
+      '傘、派手',
+    ],
+    [
+      'drops the text of Other once the reason is another',
+      { ...REASON_EDITED, title: 'Wool sweater, itchy', reasonCode: 'broken' },
+      'Wool sweater',
     ],
     [
       'stays once the user has edited it',

@@ -24,13 +24,23 @@ function isTitleInLanguage({ title, reasonText }: ExhibitRecord, phrases: TitleP
   return endings.some((ending) => title.endsWith(phrases.separator + ending));
 }
 
+/** A title that ends in a replaced text of Other reveals no language, so it takes no phrase. */
+function buildTitleWithoutPhrase({ name, title, reasonCode, reasonText }: ExhibitRecord): string {
+  const separator = title.includes('、') ? '、' : ', ';
+  const [previousHeading = title] = title.split(separator);
+  const heading = name || previousHeading;
+  return reasonCode === 'other' && reasonText ? heading + separator + reasonText : heading;
+}
+
 function refreshTitle(record: ExhibitRecord): ExhibitRecord {
   const isCurrent = TITLE_PHRASES.some(
     (phrases) => generateTitle(record, phrases) === record.title,
   );
   if (record.isTitleEdited || isCurrent) return record;
   const phrases = TITLE_PHRASES.find((candidate) => isTitleInLanguage(record, candidate));
-  return phrases ? { ...record, title: generateTitle(record, phrases) } : record;
+  if (phrases) return { ...record, title: generateTitle(record, phrases) };
+  const isReasonEdited = record.editedAt.reason > record.editedAt.title;
+  return isReasonEdited ? { ...record, title: buildTitleWithoutPhrase(record) } : record;
 }
 
 /**
