@@ -8,7 +8,7 @@ import {
   type ExhibitRow,
 } from './exhibitRow.js';
 import type { Exhibit, ExhibitRecord } from './recordSchemas.js';
-import { saveVersionedRows, type VersionRange } from './versionRepository.js';
+import { type SaveMode, saveVersionedRows, type VersionRange } from './versionRepository.js';
 
 async function queryExhibits(
   database: Database,
@@ -92,11 +92,13 @@ export async function isPhotoReferenced(
 export function saveExhibits(
   transaction: OwnerTransaction,
   exhibits: ExhibitRecord[],
+  mode: SaveMode,
 ): Promise<void> {
   return saveVersionedRows(
     transaction,
     'exhibits',
     EXHIBIT_COLUMN_TYPES,
     exhibits.map(convertToRow),
+    mode,
   );
 }

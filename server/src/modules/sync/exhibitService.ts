@@ -18,13 +18,12 @@ function listMediaIds(exhibits: ExhibitRecord[]): string[] {
     .filter((mediaId) => mediaId !== null);
 }
 
-/** Saves `next` and releases the media that only `previous` referenced. */
-async function replaceExhibits(
+/** Releases the media that `previous` references and `next` does not. */
+async function releaseReplacedMedia(
   transaction: OwnerTransaction,
   previous: ExhibitRecord[],
   next: ExhibitRecord[],
 ): Promise<void> {
-  await saveExhibits(transaction, next);
   const keptMediaIds = new Set(listMediaIds(next));
   const removedMediaIds = listMediaIds(previous).filter((mediaId) => !keptMediaIds.has(mediaId));
   await releaseUnreferencedMedia(transaction, removedMediaIds);
@@ -62,7 +61,9 @@ export async function storeExhibits(
   const storedIds = new Set(stored.map((exhibit) => exhibit.id));
   const newExhibits = merged.filter((exhibit) => !storedIds.has(exhibit.id));
   const numbered = await resolveNumbers(transaction, merged, newExhibits);
-  await replaceExhibits(transaction, stored, numbered);
+  const areAllNew = numbered.length === newExhibits.length;
+  await saveExhibits(transaction, numbered, areAllNew ? 'insert' : 'upsert');
+  await releaseReplacedMedia(transaction, stored, numbered);
 
   const deletedIds = merged.filter(({ deletedAt }) => deletedAt !== null).map(({ id }) => id);
   await deleteReviews(transaction, deletedIds);
@@ -72,10 +73,12 @@ export async function storeExhibits(
 }
 
 /** `exhibit` must have been read in `transaction`. */
-export function setExhibitCutout(
+export async function setExhibitCutout(
   transaction: OwnerTransaction,
   exhibit: Exhibit,
   cutoutRemoteId: string | null,
 ): Promise<void> {
-  return replaceExhibits(transaction, [exhibit], [{ ...exhibit, cutoutRemoteId }]);
+  const updated = { ...exhibit, cutoutRemoteId };
+  await saveExhibits(transaction, [updated], 'upsert');
+  await releaseReplacedMedia(transaction, [exhibit], [updated]);
 }

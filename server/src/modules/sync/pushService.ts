@@ -23,10 +23,11 @@ export interface SyncDependencies {
 async function storeReviews(transaction: OwnerTransaction, incoming: Review[]): Promise<void> {
   if (incoming.length === 0) return;
   const ids = incoming.map((review) => review.id);
-  const merged = mergeById(await findReviewsByIds(transaction, ids), incoming, mergeReview);
+  const stored = await findReviewsByIds(transaction, ids);
+  const merged = mergeById(stored, incoming, mergeReview);
   const deletedIds = await findDeletedExhibitIds(transaction, ids);
   const liveReviews = merged.filter((review) => !deletedIds.has(review.id));
-  await saveReviews(transaction, liveReviews);
+  await saveReviews(transaction, liveReviews, stored.length === 0 ? 'insert' : 'upsert');
 }
 
 async function storeSettings(transaction: OwnerTransaction, incoming: Settings): Promise<void> {

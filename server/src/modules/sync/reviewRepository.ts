@@ -1,7 +1,12 @@
 import type { Database } from '../../database/pool.js';
 import type { OwnerTransaction } from '../account/ownerLock.js';
 import type { Review } from './recordSchemas.js';
-import { type ColumnTypes, saveVersionedRows, type VersionRange } from './versionRepository.js';
+import {
+  type ColumnTypes,
+  type SaveMode,
+  saveVersionedRows,
+  type VersionRange,
+} from './versionRepository.js';
 
 interface ReviewRow {
   id: string;
@@ -73,8 +78,18 @@ export async function findReviewsByIds(
   return rows.map(convertFromRow);
 }
 
-export function saveReviews(transaction: OwnerTransaction, reviews: Review[]): Promise<void> {
-  return saveVersionedRows(transaction, 'reviews', REVIEW_COLUMN_TYPES, reviews.map(convertToRow));
+export function saveReviews(
+  transaction: OwnerTransaction,
+  reviews: Review[],
+  mode: SaveMode,
+): Promise<void> {
+  return saveVersionedRows(
+    transaction,
+    'reviews',
+    REVIEW_COLUMN_TYPES,
+    reviews.map(convertToRow),
+    mode,
+  );
 }
 
 export async function deleteReviews(

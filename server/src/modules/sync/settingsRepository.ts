@@ -45,5 +45,5 @@ export function saveSettings(transaction: OwnerTransaction, settings: Settings):
     display_currency_edited_at: settings.editedAt.displayCurrency,
     notifications_on_edited_at: settings.editedAt.notificationsOn,
   };
-  return saveVersionedRows(transaction, 'settings', SETTINGS_COLUMN_TYPES, [row]);
+  return saveVersionedRows(transaction, 'settings', SETTINGS_COLUMN_TYPES, [row], 'upsert');
 }

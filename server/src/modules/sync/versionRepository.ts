@@ -43,8 +43,16 @@ export async function limitVersionRange(
   return firstExcluded ? { after: range.after, through: firstExcluded.version - 1 } : range;
 }
 
+/** `insert` is faster, and requires that none of the rows is stored yet. */
+export type SaveMode = 'insert' | 'upsert';
+
+/** Only text needs the driver's escaping, which is several times slower than joining. */
+function toArrayParameter(columnType: string, values: unknown[]): unknown[] | string {
+  return columnType === 'text' ? values : `{${values.map((value) => value ?? 'NULL').join()}}`;
+}
+
 /**
- * Upserts `rows` in one statement, giving each the owner's next version. A column that a row omits
+ * Saves `rows` in one statement, giving each the owner's next version. A column that a row omits
  * becomes NULL.
  */
 export async function saveVersionedRows<Column extends string>(
@@ -52,19 +60,27 @@ export async function saveVersionedRows<Column extends string>(
   table: (typeof VERSIONED_TABLES)[number],
   columnTypes: Record<Column, string>,
   rows: Partial<Record<NoInfer<Column>, unknown>>[],
+  mode: SaveMode,
 ): Promise<void> {
   if (rows.length === 0) return;
   const firstVersion = await reserveVersions(transaction, rows.length);
   const columns = Object.keys(columnTypes) as Column[];
   const parameters = columns.map((column, index) => `$${index + 3}::${columnTypes[column]}[]`);
   const assignments = columns.map((column) => `${column} = excluded.${column}`);
+  const conflictClause = `ON CONFLICT ON CONSTRAINT ${table}_pkey
+    DO UPDATE SET version = excluded.version, ${assignments.join()}`;
+  const arrays = columns.map((column) =>
+    toArrayParameter(
+      columnTypes[column],
+      rows.map((row) => row[column]),
+    ),
+  );
   await transaction.client.query(
     `INSERT INTO ${table} (owner_id, version, ${columns.join()})
      SELECT $1, $2 + ordinality - 1, ${columns.join()}
      FROM unnest(${parameters.join()}) WITH ORDINALITY AS input (${columns.join()}, ordinality)
-     ON CONFLICT ON CONSTRAINT ${table}_pkey
-     DO UPDATE SET version = excluded.version, ${assignments.join()}`,
-    [transaction.ownerId, firstVersion, ...columns.map((column) => rows.map((row) => row[column]))],
+     ${mode === 'upsert' ? conflictClause : ''}`,
+    [transaction.ownerId, firstVersion, ...arrays],
   );
 }
 
