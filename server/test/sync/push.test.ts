@@ -20,6 +20,7 @@ describe('POST /sync', () => {
     ['an empty name', { name: '' }],
     ['80 astral code points', { name: '🧥'.repeat(80) }],
     ['quotes and backslashes', { reasonText: `O'Neill's "best"; \\u0000 $1 --\n` }],
+    ['text in array syntax', { name: 'NULL', title: '{a,b}', reasonText: ' , ' }],
     ['Japanese and Korean text', { name: 'セーター', title: '스웨터' }],
     ['a price of 0', { priceMinor: 0, priceCurrency: 'JPY' }],
     ['a ten-digit price', { priceMinor: 9_999_999_999, priceCurrency: 'KRW' }],
@@ -45,6 +46,16 @@ describe('POST /sync', () => {
     await Promise.all([client.push(batch), client.push(batch)]);
 
     expect(await client.pull()).toMatchObject(batch);
+  });
+
+  it('versions stored exhibits in the order of their batch', async () => {
+    const client = await createClient(server);
+    const [first, second, third] = buildExhibits(3);
+    await client.push({ exhibits: [first, second, third] });
+
+    await client.push({ exhibits: [third, first, second] });
+
+    expect((await client.pull()).exhibits.map(({ number }) => number)).toEqual([3, 1, 2]);
   });
 
   it('merges two copies of an exhibit within one batch', async () => {

@@ -114,16 +114,17 @@ export function mergeSettings(stored: Settings, incoming: Settings): Settings {
   return mergeGroups(SETTINGS_GROUPS, stored, incoming);
 }
 
-/** Returns one record per id. `incomingRecords` may repeat an id. */
+/** Returns one record per id, in the order of `incomingRecords`, which may repeat an id. */
 export function mergeById<Fields extends { id: string }>(
   storedRecords: Fields[],
   incomingRecords: Fields[],
   mergeRecord: (stored: Fields, incoming: Fields) => Fields,
 ): Fields[] {
-  const recordsById = new Map(storedRecords.map((record) => [record.id, record]));
+  const storedById = new Map(storedRecords.map((record) => [record.id, record]));
+  const mergedById = new Map<string, Fields>();
   for (const incoming of incomingRecords) {
-    const stored = recordsById.get(incoming.id);
-    recordsById.set(incoming.id, stored ? mergeRecord(stored, incoming) : incoming);
+    const previous = mergedById.get(incoming.id) ?? storedById.get(incoming.id);
+    mergedById.set(incoming.id, previous ? mergeRecord(previous, incoming) : incoming);
   }
-  return [...recordsById.values()];
+  return [...mergedById.values()];
 }
