@@ -17,6 +17,8 @@ export interface Notifier {
   permission: () => Promise<NotificationPermission>;
   requestPermission: () => Promise<NotificationPermission>;
   listScheduled: () => Promise<ScheduledNotification[]>;
+  /** Removes the notifications that the system already shows. */
+  dismissDelivered: () => Promise<void>;
   /** Creates or renames the Android channel, which must exist before the permission prompt. */
   setChannelName: (name: string) => Promise<void>;
   /** Delivers the review id of each tapped notification, including one that launched the app. */

@@ -5,9 +5,11 @@ import { useTranslation } from 'react-i18next';
 import type { ReviewGroup } from '@/domain/reviews/reminders';
 import { reportError } from '@/lib/reportError';
 import { createSerialRunner } from '@/lib/serialRunner';
+import { listYearCounts } from '@/repositories/exhibitRepository';
 import { reconcileReminders } from '@/repositories/reminderRepository';
 
 import { useMuseum } from '../useMuseum';
+import { useMuseumChangeListener } from '../useMuseumChangeListener';
 import { useServices } from '../useServices';
 import { useNotificationPermission } from './useNotificationPermission';
 
@@ -32,6 +34,11 @@ export function useReminderUpdates(): void {
   useEffect(() => {
     notifier.setChannelName(t('notification.channelName')).catch(reportError);
   }, [notifier, t]);
+
+  // The lock screen must not keep showing the titles of an erased museum.
+  useMuseumChangeListener(() => {
+    if (listYearCounts(database).length === 0) notifier.dismissDelivered().catch(reportError);
+  });
 
   // A run reads the current `timeZone` and `permission` itself; here they only trigger one.
   useEffect(() => {

@@ -3,6 +3,7 @@ import { useMutation, type UseMutationResult, type UseQueryResult } from '@tanst
 import type { ExportResult, TransferCounts } from '@/domain/transfer/results';
 import { toTransferFailure } from '@/domain/transfer/transferError';
 import { useMediaDownloader } from '@/hooks/sync/useFullSizeMedia';
+import { useRemoteErasureListener } from '@/hooks/sync/useRemoteErasureListener';
 import { useEditContext } from '@/hooks/useEditContext';
 import { useLocale } from '@/hooks/useLocale';
 import { useMuseum } from '@/hooks/useMuseum';
@@ -24,7 +25,7 @@ export function useExport(): TransferState<ExportResult> & { startExport: () => 
   const getEditContext = useEditContext();
   const downloadMedia = useMediaDownloader();
   const { startTask, ...task } = useTransferTask();
-  const { mutate, isPending, data, error } = useMutation({
+  const { mutate, reset, isPending, data, error } = useMutation({
     mutationFn: () =>
       exportMuseum(
         { database, fileStore, downloadMedia },
@@ -32,6 +33,9 @@ export function useExport(): TransferState<ExportResult> & { startExport: () => 
         startTask(),
       ),
   });
+  // An erasure deletes the finished archive too.
+  useRemoteErasureListener(reset);
+
   return {
     ...task,
     isRunning: isPending,

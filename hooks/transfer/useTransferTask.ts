@@ -4,6 +4,7 @@ import { throttleProgress, type TransferProgress } from '@/domain/transfer/progr
 import type { TransferFailure } from '@/domain/transfer/transferError';
 import type { TransferTask } from '@/transfer/transferTask';
 
+import { useRemoteErasureListener } from '../sync/useRemoteErasureListener';
 import { useServices } from '../useServices';
 
 /** What a screen shows of an export, of reading a file, or of an import. */
@@ -19,7 +20,7 @@ interface TaskControls extends Pick<TransferState<unknown>, 'progress' | 'cancel
   startTask: () => TransferTask;
 }
 
-/** Starting another task, or leaving the screen, cancels the running one. */
+/** Starting another task, leaving the screen or an erasure of the museum cancels the running one. */
 export function useTransferTask(): TaskControls {
   const { clock } = useServices();
   const [progress, setProgress] = useState<TransferProgress | null>(null);
@@ -29,6 +30,8 @@ export function useTransferTask(): TaskControls {
   function cancelTask(): void {
     controllerRef.current?.abort();
   }
+
+  useRemoteErasureListener(cancelTask);
 
   function startTask(): TransferTask {
     cancelTask();

@@ -76,6 +76,7 @@ export function createDeviceNotifier(): Notifier {
     permission: async () => mapPermission(await Notifications.getPermissionsAsync()),
     requestPermission: async () => mapPermission(await Notifications.requestPermissionsAsync()),
     listScheduled,
+    dismissDelivered: Notifications.dismissAllNotificationsAsync,
     async setChannelName(name) {
       if (Platform.OS !== 'android') return;
       await Notifications.setNotificationChannelAsync(CHANNEL_ID, {

@@ -1,14 +1,14 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { listYearCounts } from '@/repositories/exhibitRepository';
-import { storePhoto } from '@/repositories/mediaFileRepository';
+import { lastExportUriState } from '@/repositories/exportRepository';
 import { accountState } from '@/repositories/syncStateRepository';
-import { pressControl } from '@/test/support/controls';
+import { enterSearchText, enterText, pressControl } from '@/test/support/controls';
 
-import { addTestExhibit } from '../support/factories';
+import { addTestExhibit, buildExhibit } from '../support/factories';
 import { buildPullResponse, mockApi } from '../support/mockApi';
-import { addPickedPhoto } from '../support/photos';
-import { createTestServices, renderApp } from '../support/renderApp';
+import { createTestServices, emitDeviceEvent, renderApp } from '../support/renderApp';
+import { addPhotoExhibit } from '../support/transfer';
 
 const GOOGLE_ACCOUNT = { ownerId: 'owner', linkedProviders: ['google'], hasRecoveryCode: false };
 const GOOGLE_PULL = { status: 200, data: buildPullResponse(GOOGLE_ACCOUNT) };
@@ -57,8 +57,7 @@ async function openAccount() {
 
 describe('sync status', () => {
   it('counts the changes and photos that wait while offline', async () => {
-    const photoRemoteId = await storePhoto(services, addPickedPhoto(services.fileStore));
-    addTestExhibit(services.database, { photoRemoteId });
+    await addPhotoExhibit(services);
     await openAccount();
 
     expect(screen.getByText('You’re offline')).toBeVisible();
@@ -212,6 +211,36 @@ describe('erasing', () => {
     expect(listYearCounts(services.database)).toEqual([]);
   });
 
+  it('clears the search, which would hide a restored museum', async () => {
+    connectToApi();
+    const { navigateTo } = await renderApp(services);
+    await pressControl('Search');
+    await enterSearchText('wool');
+    await navigateTo('Tabs', { screen: 'Account' });
+
+    await pressControl('Delete all data');
+    await pressControl('Delete everything');
+    const data = buildPullResponse({
+      exhibits: [buildExhibit({ title: 'Lamp', name: 'Lamp', deletedAt: null })],
+    });
+    mockApi({ 'GET /sync': { status: 200, data } });
+    await emitDeviceEvent(services.appLifecycle.enterForeground);
+    await navigateTo('Tabs', { screen: 'Gallery' });
+
+    expect(screen.getByText(/^Lamp/)).toBeOnTheScreen();
+  });
+
+  it('dismisses a delivered notification, which names an exhibit', async () => {
+    await openAccount();
+    await emitDeviceEvent(() => services.clock.advanceDays(30));
+    expect(services.notifier.delivered).toHaveLength(1);
+
+    await pressControl('Delete all data');
+    await pressControl('Delete everything');
+
+    expect(services.notifier.delivered).toEqual([]);
+  });
+
   it('deletes nothing while the backup is out of reach', async () => {
     await storeGoogleSession();
     await openAccount();
@@ -222,17 +251,66 @@ describe('erasing', () => {
     expect(screen.getByText('This needs a connection. Nothing has changed.')).toBeVisible();
     expect(listYearCounts(services.database)).toEqual([{ year: 2026, exhibitCount: 1 }]);
   });
+});
 
-  it('says why the museum is empty after a deletion on another device', async () => {
+describe('a deletion on another device', () => {
+  let navigateTo;
+
+  beforeEach(async () => {
     await storeGoogleSession();
-    connectToApi({
-      'GET /sync': jest
-        .fn(() => ({ status: 200, data: buildPullResponse() }))
-        .mockReturnValueOnce(buildErrorResponse(410, 'account_deleted')),
-    });
-    await renderApp(services);
+    ({ navigateTo } = await renderApp(services));
+  });
+
+  function receiveDeletion() {
+    const response = buildErrorResponse(410, 'account_deleted');
+    return emitDeviceEvent(() =>
+      connectToApi({
+        'GET /sync': response,
+        'POST /sync': response,
+        'POST /auth/anonymous': buildErrorResponse(503, 'service_unavailable'),
+      }),
+    );
+  }
+
+  it('says why the museum is empty', async () => {
+    await receiveDeletion();
 
     expect(screen.getByRole('heading', { name: 'Your museum was deleted' })).toBeVisible();
+  });
+
+  it('hides the Undo of the last save', async () => {
+    await pressControl('Capture');
+    await enterText('Name', 'Lamp');
+    await pressControl('Broken', 'radio');
+    await pressControl('Save');
+    const undoLabel = screen.getByText('Undo');
+
+    await receiveDeletion();
+
+    expect(undoLabel).not.toBeOnTheScreen();
+  });
+
+  it('stops offering the archive that it deleted', async () => {
+    await navigateTo('ExportMuseum');
+    await pressControl('Create the file');
+    const shareLabel = screen.getByText('Save or share');
+
+    await receiveDeletion();
+
+    expect(shareLabel).not.toBeOnTheScreen();
+  });
+
+  it('cancels a running export', async () => {
+    await addPhotoExhibit(services);
+    let resolveRead;
+    services.fileStore.readBytes = () => new Promise((resolve) => (resolveRead = resolve));
+    await navigateTo('ExportMuseum');
+    await pressControl('Create the file');
+
+    await receiveDeletion();
+    await emitDeviceEvent(() => resolveRead(new Uint8Array(1)));
+
+    expect(lastExportUriState.read(services.database)).toBeNull();
   });
 });
 

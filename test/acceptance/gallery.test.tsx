@@ -8,7 +8,7 @@ import { enterSearchText, pressControl } from '@/test/support/controls';
 import { buildExhibit } from '../support/factories';
 import { getCardNumbers, renderGallery } from '../support/gallery';
 import { buildPullResponse, mockApi } from '../support/mockApi';
-import { createTestServices, flushUpdates, renderApp } from '../support/renderApp';
+import { createTestServices, emitDeviceEvent, flushUpdates, renderApp } from '../support/renderApp';
 
 describe('an empty museum', () => {
   async function renderOnlineApp(routes) {
@@ -76,6 +76,14 @@ describe('years', () => {
     expect(getCardNumbers()).toEqual([2]);
   });
 
+  it('leads from an empty year to the review of the latest year with exhibits', async () => {
+    await renderGallery([{ letGoAt: '2024-01-01' }]);
+
+    await pressControl('2024 in review');
+
+    expect(screen.getByRole('button', { name: 'Save catalogue' })).toBeOnTheScreen();
+  });
+
   it('shows the year of the route parameter each time it is given', async () => {
     const { navigateTo } = await renderGallery();
     await navigateTo('Tabs', { screen: 'Gallery', params: { year: 2025 } });
@@ -96,6 +104,15 @@ describe('years', () => {
     await pressControl('Save');
 
     expect(getCardNumbers()).toEqual([4, 3, 2]);
+  });
+
+  it('moves from the current year to the next at New Year', async () => {
+    const { services, navigateTo } = await renderGallery();
+    await navigateTo('Tabs', { screen: 'Gallery', params: { year: 2026 } });
+
+    await emitDeviceEvent(() => services.clock.setNow('2027-01-01T12:00:00Z'));
+
+    expect(screen.getByText('No exhibits from 2027')).toBeOnTheScreen();
   });
 
   it('recovers from a failed read on Try again', async () => {

@@ -5,7 +5,7 @@ import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-han
 import { findExhibit, storeExhibits } from '@/repositories/exhibitRepository';
 import { storePhoto } from '@/repositories/mediaFileRepository';
 import { findPedestalRequest, requestPedestals } from '@/repositories/pedestalRepository';
-import { pressControl } from '@/test/support/controls';
+import { doubleTapButton, pressControl } from '@/test/support/controls';
 import { addTestExhibit } from '@/test/support/factories';
 import { mockApi } from '@/test/support/mockApi';
 import { addPickedPhoto } from '@/test/support/photos';
@@ -104,6 +104,14 @@ describe('Pedestal', () => {
     await pressControl('Use original photo');
 
     expect(findExhibit(services.database, exhibit.id).cutoutFileName).toBeNull();
+  });
+
+  it('keeps the request when the second tap of a double tap reaches Use original photo', async () => {
+    await openScreen('ExhibitDetail');
+
+    await doubleTapButton(/^(Put on pedestal|Use original photo)$/);
+
+    expect(findPedestalRequest(services.database, exhibit.id).action).toBe('create');
   });
 
   it('returns to the previous cut-out when an adjustment cannot be made', async () => {

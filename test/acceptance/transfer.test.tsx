@@ -3,7 +3,7 @@ import { strToU8 } from 'fflate';
 
 import { storeExhibits } from '@/repositories/exhibitRepository';
 import { deleteExhibits } from '@/repositories/exhibitWriteRepository';
-import { pressControl, setSwitch } from '@/test/support/controls';
+import { doubleTapButton, pressControl, setSwitch } from '@/test/support/controls';
 import { addTestExhibit, buildEditContext, buildExhibit } from '@/test/support/factories';
 import { createTestServices, flushUpdates, renderApp } from '@/test/support/renderApp';
 import { addPhotoExhibit, exportArchive, listStoredExhibits } from '@/test/support/transfer';
@@ -61,6 +61,17 @@ describe('Export', () => {
     await pressControl('Create the file');
 
     expect(screen.getByText('One photo is missing')).toBeOnTheScreen();
+  });
+
+  it('continues when the second tap of a double tap reaches Cancel', async () => {
+    await addPhotoExhibit(services);
+    services.fileStore.readBytes = () =>
+      new Promise((resolve) => setTimeout(resolve, 300, new Uint8Array(1)));
+    await openScreen('ExportMuseum');
+
+    await doubleTapButton(/^(Create the file|Cancel)$/);
+
+    expect(screen.getByRole('button', { name: 'Save or share' })).toBeOnTheScreen();
   });
 
   it('reports a full disk', async () => {
