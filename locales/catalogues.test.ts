@@ -38,6 +38,15 @@ describe('catalogues', () => {
     expect(mapPlaceholders(CATALOGUES[language])).toEqual(mapPlaceholders(CATALOGUES.en));
   });
 
+  // A 320-point screen fits 18 full-width characters of body text, and wraps the rest mid-word.
+  it('keeps each line of a Japanese message with line breaks within 18 characters', () => {
+    const lines = flattenMessages(CATALOGUES.ja)
+      .filter(([, message]) => message.includes('\n'))
+      .flatMap(([, message]) => message.split('\n'));
+
+    expect(lines.filter((line) => line.replace(/[ -~]/g, '').length > 18)).toEqual([]);
+  });
+
   it('has no empty message', () => {
     expect(flattenMessages(CATALOGUES).filter(([, message]) => message === '')).toEqual([]);
   });
