@@ -1,7 +1,8 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import type { ReactNode } from 'react';
+import { type PropsWithChildren, type ReactNode, useEffect } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 
+import { useToast } from '@/components/ui/useToast';
 import { DURATIONS_MS } from '@/constants/theme';
 import type { RootStackParamList } from '@/lib/routes';
 
@@ -23,12 +24,22 @@ import { TabNavigator } from './TabNavigator';
 const Stack = createNativeStackNavigator<RootStackParamList>();
 const REDUCED_MOTION_OPTIONS = { animation: 'fade', animationDuration: DURATIONS_MS.fade } as const;
 
+/** The previous screen's toast would cover a new screen, and its Undo would seem to belong there. */
+function ScreenLayout({ children }: PropsWithChildren): ReactNode {
+  const { hideToast } = useToast();
+  useEffect(() => hideToast(), [hideToast]);
+  return children;
+}
+
 export function RootStack(): ReactNode {
   const motionOptions = useReducedMotion() ? REDUCED_MOTION_OPTIONS : {};
 
   // Without an explicit presentation, a screen pushed over the review prompt is a native modal.
   return (
-    <Stack.Navigator screenOptions={{ headerShown: false, presentation: 'card', ...motionOptions }}>
+    <Stack.Navigator
+      screenOptions={{ headerShown: false, presentation: 'card', ...motionOptions }}
+      screenLayout={({ children }) => <ScreenLayout>{children}</ScreenLayout>}
+    >
       <Stack.Screen name="Tabs" getComponent={() => TabNavigator} />
       <Stack.Screen name="ExhibitDetail" getComponent={() => ExhibitDetailScreen} />
       <Stack.Screen name="ExhibitList" getComponent={() => ExhibitListScreen} />

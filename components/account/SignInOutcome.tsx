@@ -1,3 +1,4 @@
+import UserRoundCheck from 'lucide-react-native/icons/user-round-check';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -42,6 +43,7 @@ export function SignInOutcome({ result, onDismiss, onSignedIn }: SignInOutcomePr
       />
       <MessageSheet
         isOpen={result?.status === 'signed_in' && result.isRecoveryCodeRevoked}
+        icon={UserRoundCheck}
         title={t('signIn.success')}
         message={t('signIn.codeRevoked')}
         onClose={completeSignIn}

@@ -1,8 +1,7 @@
-import { type ReactNode, useEffect, useState } from 'react';
+import { type ReactNode, useState } from 'react';
 
 import { KeyboardAvoidingBody } from '@/components/ui/KeyboardAvoidingBody';
 import { QueryView } from '@/components/ui/QueryView';
-import { useToast } from '@/components/ui/useToast';
 import type { FormSection } from '@/domain/capture/formSections';
 import { useRepeatedTapCheck } from '@/hooks/useRepeatedTapCheck';
 import { useSettings } from '@/hooks/useSettings';
@@ -30,10 +29,6 @@ export function ExhibitForm({
     priceAndDates: initialSection === 'priceAndDates',
     moreDetails: initialSection === 'moreDetails',
   });
-
-  // The Undo of an earlier save would seem to belong to this form.
-  const { hideToast } = useToast();
-  useEffect(() => hideToast(), [hideToast]);
 
   function setSectionExpanded(section: FormSection, isExpanded: boolean): void {
     setExpandedSections((previous) => ({ ...previous, [section]: isExpanded }));

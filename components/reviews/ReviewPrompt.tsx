@@ -1,8 +1,7 @@
-import { type ReactNode, useEffect } from 'react';
+import type { ReactNode } from 'react';
 
 import { QueryView } from '@/components/ui/QueryView';
 import { SheetPanel, type SheetProps } from '@/components/ui/SheetPanel';
-import { useToast } from '@/components/ui/useToast';
 import { useQueuedReviewIds } from '@/hooks/reviews/useReviewQueue';
 
 import { EmptyQueue } from './EmptyQueue';
@@ -17,10 +16,6 @@ interface ReviewPromptProps extends Pick<SheetProps, 'isOpen' | 'onClose' | 'onC
 export function ReviewPrompt({ reviewId, ...sheetProps }: ReviewPromptProps): ReactNode {
   const query = useQueuedReviewIds();
   const { onClose } = sheetProps;
-
-  // Toasts are drawn above routes: the Undo of a back-dated save would cover the answers.
-  const { hideToast } = useToast();
-  useEffect(() => hideToast(), [hideToast]);
 
   function renderContent(queuedIds: string[]): ReactNode {
     if (queuedIds.length > 0) return <ReviewQueue queuedIds={queuedIds} onComplete={onClose} />;

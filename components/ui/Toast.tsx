@@ -14,13 +14,19 @@ import type { ToastOptions } from './useToast';
 
 const MESSAGE_TIMEOUT_MS = 5_000;
 const ACTION_TIMEOUT_MS = 8_000;
+// The inverse of the screen, so that a toast does not look like one of the cards under it.
+const TOAST_COLORS = {
+  light: { fill: 'pedestalBackground', message: 'onPedestal', action: 'onPedestalSecondary' },
+  dark: { fill: 'onPedestal', message: 'pedestalBackground', action: 'pedestalBackground' },
+} as const;
 
 interface ToastProps extends ToastOptions {
   onHide: () => void;
 }
 
 export function Toast({ message, action, onHide }: ToastProps): ReactNode {
-  const { colors, shadows } = useTheme();
+  const { colors, colorScheme, shadows } = useTheme();
+  const colorNames = TOAST_COLORS[colorScheme];
   const isLargeText = useIsLargeText();
   useAnnouncement(message);
   useTimeout(onHide, action ? ACTION_TIMEOUT_MS : MESSAGE_TIMEOUT_MS);
@@ -42,18 +48,22 @@ export function Toast({ message, action, onHide }: ToastProps): ReactNode {
           borderRadius: RADII.card,
           borderWidth: 1,
           borderColor: colors.borderStrong,
-          backgroundColor: colors.pedestalBackground,
+          backgroundColor: colors[colorNames.fill],
           boxShadow: shadows.floating,
         }}
       >
-        <Text role="status" tone="onPedestal" className={isLargeText ? 'py-3' : 'flex-1 py-3'}>
+        <Text
+          role="status"
+          tone={colorNames.message}
+          className={isLargeText ? 'py-3' : 'flex-1 py-3'}
+        >
           {message}
         </Text>
         {action && (
           <LinkButton
             label={action.label}
             variant="button"
-            tone="onPedestalSecondary"
+            tone={colorNames.action}
             onPress={runAction}
           />
         )}

@@ -54,6 +54,17 @@ describe('saving', () => {
     expect(screen.getAllByText(/^No\. 00[123]$/)).toHaveLength(3);
   });
 
+  it('hides the Undo of a save when another screen opens', async () => {
+    await openCapture(services);
+    await fillForm('Mug');
+    await pressControl('Save');
+    const undoLabel = screen.getByText('Undo');
+
+    await pressControl(/Mug/);
+
+    expect(undoLabel).not.toBeOnTheScreen();
+  });
+
   it('shows no error on the next form after a double tap under Keep adding', async () => {
     await openCapture(services);
     await setSwitch('Keep adding', true);
