@@ -2,11 +2,7 @@ import type { UseMutationResult, UseQueryResult } from '@tanstack/react-query';
 
 import type { Exhibit } from '@/domain/exhibits/exhibit';
 import { findExhibit, listYearCounts, type YearCount } from '@/repositories/exhibitRepository';
-import {
-  deleteExhibits,
-  type ExhibitUpdate,
-  updateExhibits,
-} from '@/repositories/exhibitWriteRepository';
+import { deleteExhibits } from '@/repositories/exhibitWriteRepository';
 
 import { useMuseumMutation } from './useMuseumMutation';
 import { useMuseumQuery } from './useMuseumQuery';
@@ -18,10 +14,6 @@ export function useExhibit(exhibitId: string): UseQueryResult<Exhibit | null> {
 
 export function useYearCounts(): UseQueryResult<YearCount[]> {
   return useMuseumQuery(['yearCounts'], listYearCounts);
-}
-
-export function useUpdateExhibits(): UseMutationResult<void, Error, ExhibitUpdate> {
-  return useMuseumMutation(updateExhibits);
 }
 
 export function useDeleteExhibits(): UseMutationResult<void, Error, readonly string[]> {

@@ -2,9 +2,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { ProgressBar } from '@/components/ui/ProgressBar';
+import { ActionProgress } from '@/components/ui/ActionProgress';
 import { Switch } from '@/components/ui/Switch';
-import { Text } from '@/components/ui/Text';
 import { useIsLargeText } from '@/components/ui/useIsLargeText';
 import { type CaptureSession, listEntries, listPendingUris } from '@/domain/capture/captureSession';
 
@@ -15,12 +14,7 @@ function BatchProgress({ session }: { session: CaptureSession }): ReactNode {
   const totalCount = listEntries(session).length;
   const readyCount = totalCount - listPendingUris(session).length;
   const label = t('queue.progress', { readyCount, totalCount });
-  return (
-    <View className="min-h-[52px] justify-center gap-2">
-      <Text className="text-center">{label}</Text>
-      <ProgressBar label={label} fraction={readyCount / totalCount} />
-    </View>
-  );
+  return <ActionProgress label={label} fraction={readyCount / totalCount} />;
 }
 
 interface CaptureActionsProps {
@@ -43,7 +37,9 @@ export function CaptureActions({
     <View className={isLargeText ? 'gap-2' : 'flex-row items-center gap-3'}>
       <View className={isLargeText ? '' : 'flex-1'}>
         {session.queue.length > 0 ? (
-          <SubmitButton scope="queue" isDisabled={isPhotoPending} />
+          <View className="-mx-3">
+            <SubmitButton scope="queue" isDisabled={isPhotoPending} />
+          </View>
         ) : (
           <Switch
             label={t('keepAdding')}

@@ -17,7 +17,7 @@ export function SubmitButton({ scope = 'form', isDisabled }: SubmitButtonProps):
   return (
     <Button
       label={scope === 'form' ? t('common:actions.save') : t('queue.saveRest')}
-      variant={scope === 'form' ? 'filled' : 'outline'}
+      variant={scope === 'form' ? 'filled' : 'plain'}
       isDisabled={isDisabled}
       onPress={() => submitDraft(scope)}
     />

@@ -8,9 +8,11 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { CategorySheet } from '@/components/exhibit/CategorySheet';
+import { ActionProgress } from '@/components/ui/ActionProgress';
 import { BottomBar } from '@/components/ui/BottomBar';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { DISPOSAL_METHODS, REASON_CODES } from '@/domain/exhibits/exhibit';
+import { getProgressFraction } from '@/lib/getProgressFraction';
 import type { ExhibitSelection } from '@/hooks/gallery/useExhibitSelection';
 
 import { OptionSheet } from './OptionSheet';
@@ -22,7 +24,7 @@ type SheetName = 'category' | 'reason' | 'disposalMethod' | 'delete';
 /** Stays mounted without a selection, so that its last sheet can finish closing. */
 export function SelectionActionBar({ selection }: { selection: ExhibitSelection }): ReactNode {
   const { t } = useTranslation(['common', 'gallery']);
-  const { updateSelection, requestSelectionPedestals, deleteSelection } =
+  const { updateSelection, requestSelectionPedestals, deleteSelection, progress } =
     useSelectionActions(selection);
   const [sheetName, setSheetName] = useState<SheetName | null>(null);
   // A closing sheet keeps the count that it opened with.
@@ -45,7 +47,15 @@ export function SelectionActionBar({ selection }: { selection: ExhibitSelection 
 
   return (
     <>
-      {selection.isSelecting && (
+      {progress && (
+        <BottomBar>
+          <ActionProgress
+            label={t('gallery:selection.progress', { ...progress })}
+            fraction={getProgressFraction(progress)}
+          />
+        </BottomBar>
+      )}
+      {selection.isSelecting && !progress && (
         <BottomBar>
           <View className="-mx-4 flex-row flex-wrap gap-y-2">
             <SelectionButton

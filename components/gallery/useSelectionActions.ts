@@ -4,8 +4,7 @@ import { useSaveErrorToast } from '@/components/exhibit/useSaveErrorToast';
 import { useToast } from '@/components/ui/useToast';
 import type { ExhibitInput } from '@/domain/exhibits/exhibitInput';
 import type { ExhibitSelection } from '@/hooks/gallery/useExhibitSelection';
-import { useRequestMissingPedestals } from '@/hooks/gallery/useRequestMissingPedestals';
-import { useDeleteExhibits, useUpdateExhibits } from '@/hooks/useExhibits';
+import { type SelectionProgress, useSelectionChange } from '@/hooks/gallery/useSelectionChange';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { useServices } from '@/hooks/useServices';
 
@@ -13,6 +12,7 @@ interface SelectionActions {
   updateSelection: (changes: Partial<ExhibitInput>) => void;
   requestSelectionPedestals: () => void;
   deleteSelection: () => void;
+  progress: SelectionProgress | null;
 }
 
 /** Each action reports its outcome in a toast. A failed one keeps the selection. */
@@ -25,9 +25,7 @@ export function useSelectionActions({
   const showSaveError = useSaveErrorToast();
   const { haptics } = useServices();
   const isOnline = useIsOnline();
-  const updateExhibits = useUpdateExhibits();
-  const deleteExhibits = useDeleteExhibits();
-  const requestPedestals = useRequestMissingPedestals();
+  const { applyChange, progress } = useSelectionChange();
   const exhibitIds = [...selectedIds];
   const count = exhibitIds.length;
 
@@ -47,20 +45,27 @@ export function useSelectionActions({
   }
 
   return {
+    progress,
     updateSelection: (changes) =>
-      updateExhibits.mutate(
-        { exhibitIds, changes },
+      applyChange(
+        { exhibitIds, action: { type: 'update', changes } },
         {
           onSuccess: () => reportSuccess(t('selection.updated', { count })),
           onError: showSaveError,
         },
       ),
     requestSelectionPedestals: () =>
-      requestPedestals.mutate(exhibitIds, { onSuccess: reportPedestals, onError: showSaveError }),
+      applyChange(
+        { exhibitIds, action: { type: 'requestPedestals' } },
+        { onSuccess: reportPedestals, onError: showSaveError },
+      ),
     deleteSelection: () =>
-      deleteExhibits.mutate(exhibitIds, {
-        onSuccess: () => reportSuccess(t('selection.deleted', { count })),
-        onError: showSaveError,
-      }),
+      applyChange(
+        { exhibitIds, action: { type: 'delete' } },
+        {
+          onSuccess: () => reportSuccess(t('selection.deleted', { count })),
+          onError: showSaveError,
+        },
+      ),
   };
 }

@@ -51,6 +51,15 @@ it('includes pages that are not loaded in Select all', async () => {
   expect(screen.getByText('80 selected')).toBeVisible();
 });
 
+it('shows the progress of a change to more than 200 exhibits', async () => {
+  await renderSelection(Array.from({ length: 201 }, () => ({})));
+  await pressControl('Select all');
+
+  await act(async () => fireEvent.press(screen.getByText('Pedestal')));
+
+  expect(screen.getByText('200 of 201 done…')).toBeVisible();
+});
+
 it('brings the tab bar back when the selection is cancelled', async () => {
   await renderSelection();
 
