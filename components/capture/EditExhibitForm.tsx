@@ -55,6 +55,7 @@ export function EditExhibitForm({ exhibit, section, onSaved }: EditExhibitFormPr
         }}
         savedExhibit={exhibit}
         hasTitleField
+        isNameAutoFocused={exhibit.name === '' && section === undefined}
         initialSection={section === 'photo' ? undefined : section}
         hasSaveFailed={saveMutation.isError || hasWriteFailed}
         onDraftChange={(draft) => updateSession({ draft })}

@@ -1,5 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import PencilLine from 'lucide-react-native/icons/pencil-line';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { CategoryChip } from '@/components/exhibit/CategoryChip';
@@ -8,11 +11,12 @@ import { ExhibitNumber } from '@/components/exhibit/ExhibitNumber';
 import type { Exhibit } from '@/domain/exhibits/exhibit';
 import { getLifecycleTimeline } from '@/domain/exhibits/lifecycleTimeline';
 
-import { AddDatesPrompt } from './AddDatesPrompt';
 import { ExhibitFacts } from './ExhibitFacts';
 import { LifecycleCard } from './LifecycleCard';
+import { MissingFieldPrompt } from './MissingFieldPrompt';
 
 export function ExhibitDescription({ exhibit }: { exhibit: Exhibit }): ReactNode {
+  const { t } = useTranslation('detail');
   const navigation = useNavigation();
   const timeline = getLifecycleTimeline(exhibit);
   return (
@@ -24,11 +28,21 @@ export function ExhibitDescription({ exhibit }: { exhibit: Exhibit }): ReactNode
         </View>
         <ExhibitLabel role="heading" exhibit={exhibit} layout="stacked" variant="headline" />
       </View>
+      {exhibit.name === '' && (
+        <MissingFieldPrompt
+          icon={PencilLine}
+          label={t('addName')}
+          hint={t('addNameHint')}
+          onPress={() => navigation.navigate('EditExhibit', { exhibitId: exhibit.id })}
+        />
+      )}
       {timeline ? (
         <LifecycleCard timeline={timeline} />
       ) : (
-        <AddDatesPrompt
-          hasPrice={exhibit.priceMinor !== null}
+        <MissingFieldPrompt
+          icon={CalendarDays}
+          label={t(exhibit.priceMinor === null ? 'addPriceAndDates' : 'addDates')}
+          hint={t('addDatesHint')}
           onPress={() =>
             navigation.navigate('EditExhibit', { exhibitId: exhibit.id, section: 'priceAndDates' })
           }

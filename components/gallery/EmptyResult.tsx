@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Search from 'lucide-react-native/icons/search';
 import type { ReactNode } from 'react';
@@ -18,7 +19,8 @@ interface EmptyResultProps {
 }
 
 export function EmptyResult({ filter, latestYear, onUpdateView }: EmptyResultProps): ReactNode {
-  const { t } = useTranslation('gallery');
+  const { t } = useTranslation(['gallery', 'patterns']);
+  const navigation = useNavigation();
   const isFiltered = hasFacets(filter);
 
   if (filter.year !== undefined && !isFiltered) {
@@ -32,6 +34,11 @@ export function EmptyResult({ filter, latestYear, onUpdateView }: EmptyResultPro
           label={t('emptyYear.showYear', { year: String(latestYear) })}
           variant="outline"
           onPress={() => onUpdateView({ year: latestYear })}
+        />
+        <Button
+          label={t('patterns:yearPreview.title', { year: String(latestYear) })}
+          variant="plain"
+          onPress={() => navigation.navigate('YearInReview', { year: latestYear })}
         />
       </EmptyGrid>
     );

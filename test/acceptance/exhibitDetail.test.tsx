@@ -36,6 +36,14 @@ describe('Exhibit detail', () => {
     }
   });
 
+  it('leads from an untitled exhibit to its focused name field', async () => {
+    await openDetail({ name: '', photoRemoteId: '11111111-1111-4111-8111-111111111111' });
+
+    await pressControl(/Add a name/);
+
+    expect(screen.getByLabelText('Name')).toHaveProp('autoFocus', true);
+  });
+
   it('offers to add what a name-only exhibit lacks', async () => {
     await openDetail();
 
