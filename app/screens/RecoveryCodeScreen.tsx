@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { IssuedRecoveryCode } from '@/components/account/IssuedRecoveryCode';
 import { useFailureMessage } from '@/components/account/useFailureMessage';
 import { BellJarIllustration } from '@/components/artwork/BellJarIllustration';
+import { BottomBar } from '@/components/ui/BottomBar';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Notice } from '@/components/ui/Notice';
@@ -28,19 +29,23 @@ export function RecoveryCodeScreen({ navigation }: RootScreenProps<'RecoveryCode
       {creation.data?.status === 'created' ? (
         <IssuedRecoveryCode code={creation.data.recoveryCode} onDone={navigation.goBack} />
       ) : (
-        <ScreenBody>
+        <ScreenBody
+          footer={
+            <BottomBar variant="plain" className="gap-3">
+              {failureMessage && <Notice icon={CloudOff} message={failureMessage} />}
+              <Button
+                label={t(`recoveryCode.${operation}.action`)}
+                isBusy={creation.isPending}
+                onPress={creation.mutate}
+              />
+            </BottomBar>
+          }
+        >
           <EmptyState
             illustration={<BellJarIllustration icon={KeyRound} />}
             title={t(`recoveryCode.${operation}.title`)}
             hint={t(`recoveryCode.${operation}.hint`)}
-          >
-            <Button
-              label={t(`recoveryCode.${operation}.action`)}
-              isBusy={creation.isPending}
-              onPress={creation.mutate}
-            />
-          </EmptyState>
-          {failureMessage && <Notice icon={CloudOff} message={failureMessage} />}
+          />
         </ScreenBody>
       )}
     </Screen>

@@ -17,7 +17,7 @@ export function MoreDetailsSection(): ReactNode {
   return (
     <OptionalSection section="moreDetails" icon={NotebookPen}>
       {!isNoteInline(draft) && <NoteField />}
-      <ChipGroup label={t('fields.disposalMethod')}>
+      <ChipGroup label={t('fields.disposalMethod')} isBalanced>
         {DISPOSAL_METHODS.map((method) => (
           <Chip
             key={method}
@@ -30,7 +30,7 @@ export function MoreDetailsSection(): ReactNode {
           />
         ))}
       </ChipGroup>
-      <ChipGroup label={t('fields.kind')}>
+      <ChipGroup label={t('fields.kind')} isBalanced>
         {EXHIBIT_KINDS.map((kind) => (
           <Chip
             key={kind}

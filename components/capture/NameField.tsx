@@ -1,23 +1,20 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { CategoryChip } from '@/components/exhibit/CategoryChip';
 import { CategorySheet } from '@/components/exhibit/CategorySheet';
+import { useIsNarrowWindow } from '@/components/ui/useIsNarrowWindow';
 import { resolveCategory } from '@/domain/exhibits/exhibitInput';
 
 import { DraftTextField } from './DraftTextField';
 import { useExhibitForm } from './ExhibitFormContext';
 
-// A narrower window clips the question beside the photo tile.
-const MIN_QUESTION_WINDOW_WIDTH = 350;
-
 export function NameField({ autoFocus }: { autoFocus?: boolean }): ReactNode {
   const { t } = useTranslation(['capture', 'common']);
   const { resolvedDraft, getError, setField } = useExhibitForm();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const { width, fontScale } = useWindowDimensions();
-  const isNarrow = width / fontScale < MIN_QUESTION_WINDOW_WIDTH;
+  const isNarrow = useIsNarrowWindow();
 
   const { name, editedCategory } = resolvedDraft;
   const category = resolveCategory(resolvedDraft);

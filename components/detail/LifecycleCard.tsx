@@ -1,14 +1,20 @@
 import type { ReactNode } from 'react';
 import { Trans, useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
 import { useIsLargeText } from '@/components/ui/useIsLargeText';
 import type { LifecycleTimeline } from '@/domain/exhibits/lifecycleTimeline';
+import type { Language } from '@/domain/locale/locale';
 import { useLocale } from '@/hooks/useLocale';
 
 import { LifecycleBar } from './LifecycleBar';
+
+// The screen's margins and the card's padding.
+const HORIZONTAL_INSET = 74;
+// A narrower column would break the longest date.
+const MIN_COLUMN_WIDTHS: Record<Language, number> = { en: 80, es: 80, ja: 92, ko: 98 };
 
 function getAlignmentClass(index: number, milestoneCount: number): string {
   if (index === 0) return 'text-left';
@@ -17,10 +23,14 @@ function getAlignmentClass(index: number, milestoneCount: number): string {
 
 export function LifecycleCard({ timeline }: { timeline: LifecycleTimeline }): ReactNode {
   const { t } = useTranslation(['detail', 'common']);
-  const { formatDate } = useLocale();
+  const { language, formatDate } = useLocale();
+  const { width, fontScale } = useWindowDimensions();
   const isLargeText = useIsLargeText();
   const { periods, milestones, lastUsedFraction } = timeline;
   const hasBoughtDate = milestones.some(({ field }) => field === 'boughtAt');
+  const columnWidth = (width - HORIZONTAL_INSET) / milestones.length;
+  const isStacked = isLargeText || columnWidth < MIN_COLUMN_WIDTHS[language] * fontScale;
+
   return (
     <Card>
       <View className="mb-2 flex-row flex-wrap justify-between gap-x-3">
@@ -43,15 +53,23 @@ export function LifecycleCard({ timeline }: { timeline: LifecycleTimeline }): Re
       <LifecycleBar
         hasBoughtDate={hasBoughtDate}
         lastUsedFraction={lastUsedFraction}
-        hasLeader={hasBoughtDate && lastUsedFraction !== null && !isLargeText}
+        hasLeader={hasBoughtDate && lastUsedFraction !== null && !isStacked}
       />
-      <View className={isLargeText ? 'mt-1 gap-2' : 'mt-1 flex-row'}>
+      <View className={isStacked ? 'mt-1 gap-2' : 'mt-1 flex-row'}>
         {milestones.map(({ field, date }, index) => {
-          const alignmentClass = isLargeText
+          const alignmentClass = isStacked
             ? 'text-left'
             : getAlignmentClass(index, milestones.length);
           return (
-            <View key={field} accessible className={isLargeText ? '' : 'flex-1 justify-between'}>
+            <View
+              key={field}
+              accessible
+              className={
+                isStacked
+                  ? 'flex-row flex-wrap items-baseline justify-between gap-x-3'
+                  : 'flex-1 justify-between'
+              }
+            >
               <Text variant="label" tone="emphasis" className={alignmentClass}>
                 {t(`common:fields.${field}`)}
               </Text>

@@ -8,6 +8,7 @@ import Animated, {
 } from 'react-native-reanimated';
 
 import { HeaderBand } from '@/components/ui/HeaderBand';
+import { useTheme } from '@/components/ui/useTheme';
 
 import { Wordmark, WORDMARK_HEIGHT } from './Wordmark';
 
@@ -28,6 +29,7 @@ export function CollapsingHeader({
   actions,
   children,
 }: CollapsingHeaderProps): ReactNode {
+  const { colors } = useTheme();
   const progress = useDerivedValue(() => clamp(scrollOffset.get() / WORDMARK_HEIGHT, 0, 1));
   const bandStyle = useAnimatedStyle(() => ({
     transform: [{ translateY: -progress.get() * WORDMARK_HEIGHT }],
@@ -48,7 +50,13 @@ export function CollapsingHeader({
           <Animated.View
             style={[{ position: 'absolute', top: ACTIONS_TOP, right: 0 }, actionsStyle]}
           >
-            <View className="flex-row bg-header pr-3">{actions}</View>
+            {/* The shadow fades out a year tab that the actions cover. */}
+            <View
+              className="flex-row bg-header pr-3"
+              style={{ boxShadow: `-16px 0 8px -4px ${colors.header}` }}
+            >
+              {actions}
+            </View>
           </Animated.View>
         </View>
       </HeaderBand>

@@ -37,6 +37,7 @@ export const ExhibitCard = memo(function ExhibitCard({
   const { haptics } = useServices();
   const { formatMonthAndDay } = useLocale();
   const { cardWidth, imageHeight } = useGridLayout();
+  const isNarrow = cardWidth < MIN_THREE_LINE_CARD_WIDTH;
 
   function toggleSelection(): void {
     haptics.playFeedback('selection');
@@ -57,13 +58,9 @@ export const ExhibitCard = memo(function ExhibitCard({
       <View className="overflow-hidden rounded-t-card">
         <ExhibitImage exhibit={exhibit} width={cardWidth} height={imageHeight} />
       </View>
-      <View className="gap-1 px-3 pb-3 pt-2.5">
+      <View className={`gap-1 pb-3 pt-2.5 ${isNarrow ? 'px-2.5' : 'px-3'}`}>
         <NumberAndDate number={exhibit.number} dateText={formatMonthAndDay(exhibit.letGoAt)} />
-        <ExhibitLabel
-          exhibit={exhibit}
-          layout="stacked"
-          numberOfLines={cardWidth < MIN_THREE_LINE_CARD_WIDTH ? 4 : 3}
-        />
+        <ExhibitLabel exhibit={exhibit} layout="stacked" numberOfLines={isNarrow ? 4 : 3} />
       </View>
       {isSelecting && <SelectionMark isSelected={isSelected} />}
     </PressableScale>

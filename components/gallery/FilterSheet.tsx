@@ -28,7 +28,7 @@ function FacetChips<Value extends string>({
   onChange,
 }: FacetChipsProps<Value>): ReactNode {
   return (
-    <ChipGroup label={label} role="group">
+    <ChipGroup label={label} role="group" isBalanced>
       {values.map((value) => (
         <Chip
           key={value}

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { useSharedValue } from 'react-native-reanimated';
 
 import { QueryView } from '@/components/ui/QueryView';
+import { hasFacets } from '@/domain/gallery/gallery';
 import type { ExhibitSelection } from '@/hooks/gallery/useExhibitSelection';
 import { useGalleryExhibits } from '@/hooks/gallery/useGalleryExhibits';
 import type { GalleryView } from '@/hooks/gallery/useGalleryView';
@@ -28,6 +29,8 @@ export function GalleryBrowser({ view, selection, exhibitYears }: GalleryBrowser
   const [isFilterSheetOpen, setIsFilterSheetOpen] = useState(false);
   const scrollOffset = useSharedValue(0);
   const isSearching = view.searchText !== null;
+  // On a small phone, Capture would cover the buttons that widen a filter without matches.
+  const isFilteredEmpty = hasFacets(view.facets) && query.data?.exhibitCount === 0;
   const topInset = isSearching ? 0 : WORDMARK_HEIGHT;
 
   return (
@@ -68,7 +71,7 @@ export function GalleryBrowser({ view, selection, exhibitYears }: GalleryBrowser
             />
           )}
         </QueryView>
-        {!isSearching && !selection.isSelecting && <CaptureButton />}
+        {!isSearching && !selection.isSelecting && !isFilteredEmpty && <CaptureButton />}
       </View>
       <FilterSheet
         isOpen={isFilterSheetOpen}

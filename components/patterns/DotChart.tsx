@@ -11,7 +11,6 @@ const MAX_DOT_COUNT = 50;
 const COLUMN_COUNT = 10;
 const DOT_SIZE = 13;
 const DOT_GAP = 4;
-const DOT_STYLE = { width: DOT_SIZE, height: DOT_SIZE, borderRadius: DOT_SIZE / 2 };
 
 /** One dot for each exhibit, or `MAX_DOT_COUNT` dots in proportion when there are more. */
 export function DotChart({ proportion }: { proportion: Proportion }): ReactNode {
@@ -20,6 +19,9 @@ export function DotChart({ proportion }: { proportion: Proportion }): ReactNode 
   const scaleStyle = useAnimatedStyle(() => ({ transform: [{ scale: progress.get() }] }));
   const dotCount = Math.min(proportion.totalCount, MAX_DOT_COUNT);
   const filledCount = scaleProportion(proportion, dotCount);
+  // A few small dots would be lost in the card.
+  const dotSize = dotCount <= COLUMN_COUNT / 2 ? 2 * DOT_SIZE : DOT_SIZE;
+  const dotStyle = { width: dotSize, height: dotSize, borderRadius: dotSize / 2 };
 
   return (
     <View
@@ -27,10 +29,10 @@ export function DotChart({ proportion }: { proportion: Proportion }): ReactNode 
       style={{ gap: DOT_GAP, maxWidth: COLUMN_COUNT * (DOT_SIZE + DOT_GAP) }}
     >
       {Array.from({ length: dotCount }, (_value, index) => (
-        <View key={index} style={DOT_STYLE}>
+        <View key={index} style={dotStyle}>
           <View className="absolute inset-0 rounded-full border border-chartMuted" />
           {index < filledCount && (
-            <Animated.View style={[DOT_STYLE, { backgroundColor: colors.emphasis }, scaleStyle]} />
+            <Animated.View style={[dotStyle, { backgroundColor: colors.emphasis }, scaleStyle]} />
           )}
         </View>
       ))}

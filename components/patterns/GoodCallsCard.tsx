@@ -7,7 +7,7 @@ import { Card } from '@/components/ui/Card';
 import { FadeIn } from '@/components/ui/FadeIn';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
-import { useIsLargeText } from '@/components/ui/useIsLargeText';
+import { useIsNarrowWindow } from '@/components/ui/useIsNarrowWindow';
 import { getRoundedFraction, type Proportion } from '@/domain/patterns/proportion';
 import { useLocale } from '@/hooks/useLocale';
 
@@ -16,7 +16,8 @@ import { RingChart } from './RingChart';
 export function GoodCallsCard({ goodCalls }: { goodCalls: Proportion }): ReactNode {
   const { t } = useTranslation('patterns');
   const { formatPercent } = useLocale();
-  const isLargeText = useIsLargeText();
+  const isNarrow = useIsNarrowWindow();
+  const alignmentClass = isNarrow ? 'text-center' : 'text-left';
   const { matchCount, totalCount } = goodCalls;
   const hasAnswers = totalCount > 0;
   const fraction = hasAnswers ? getRoundedFraction(goodCalls) : 0;
@@ -28,7 +29,7 @@ export function GoodCallsCard({ goodCalls }: { goodCalls: Proportion }): ReactNo
   }
 
   return (
-    <Card className={`gap-5 p-5 ${isLargeText ? 'flex-col' : 'flex-row items-center'}`}>
+    <Card className={`items-center p-5 ${isNarrow ? 'flex-col gap-3' : 'flex-row gap-5'}`}>
       <FadeIn>
         <RingChart fraction={fraction}>
           {hasAnswers ? (
@@ -40,11 +41,13 @@ export function GoodCallsCard({ goodCalls }: { goodCalls: Proportion }): ReactNo
           )}
         </RingChart>
       </FadeIn>
-      <View className="shrink gap-1">
-        <Text role="heading" variant="heading">
+      <View className="max-w-full shrink gap-1">
+        <Text role="heading" variant="heading" className={alignmentClass}>
           {t('goodCalls.title')}
         </Text>
-        <Text tone="textSecondary">{getDescription()}</Text>
+        <Text tone="textSecondary" className={alignmentClass}>
+          {getDescription()}
+        </Text>
       </View>
     </Card>
   );

@@ -14,6 +14,10 @@ import { ScreenBody } from '@/components/ui/ScreenBody';
 import type { Exhibit } from '@/domain/exhibits/exhibit';
 import { fitSize } from '@/domain/geometry/size';
 
+// Room for the header, the caption and a failure with both of its buttons.
+const RESERVED_HEIGHT = 450;
+const MIN_PHOTO_HEIGHT = 100;
+
 /** The plain photo, shown while there is no cut-out. `children` explain why. */
 export function FramedExhibit({
   exhibit,
@@ -23,7 +27,8 @@ export function FramedExhibit({
   const navigation = useNavigation();
   const { width, height, fontScale } = useWindowDimensions();
   const { aspectRatio, handleLoad } = useImageAspectRatio();
-  const photoBounds = { width: width * 0.66, height: (height * 0.32) / Math.max(fontScale, 1) };
+  const photoHeight = Math.max(MIN_PHOTO_HEIGHT, Math.min(height * 0.32, height - RESERVED_HEIGHT));
+  const photoBounds = { width: width * 0.66, height: photoHeight / Math.max(fontScale, 1) };
   return (
     <>
       <Svg aria-hidden width={width} height={height} style={{ position: 'absolute' }}>
@@ -39,7 +44,7 @@ export function FramedExhibit({
               </View>
             </FramedPhoto>
           </View>
-          <ExhibitCaption exhibit={exhibit} />
+          <ExhibitCaption exhibit={exhibit} numberOfLines={3} />
         </View>
         {/* The minimum height keeps the photo still when progress and failure alternate. */}
         <View className="min-h-[216px] justify-end">{children}</View>

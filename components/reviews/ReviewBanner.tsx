@@ -53,7 +53,7 @@ export function ReviewBanner(): ReactNode {
           <Text variant="label" tone="primary">
             {t(`timing.${getReviewTiming(exhibit.letGoAt, today)}`)}
           </Text>
-          <Text>
+          <Text numberOfLines={isLargeText ? 6 : 4}>
             <Trans
               t={t}
               i18nKey={reviewCount === 1 ? 'banner.single' : 'banner.multiple'}

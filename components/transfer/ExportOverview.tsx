@@ -1,5 +1,4 @@
 import Archive from 'lucide-react-native/icons/archive';
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CloudDownload from 'lucide-react-native/icons/cloud-download';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Table from 'lucide-react-native/icons/table';
@@ -53,7 +52,7 @@ export function ExportOverview({ counts, failure, onExport }: ExportOverviewProp
           {failure && (
             <Notice
               variant="error"
-              icon={CircleAlert}
+
               message={
                 failure.code === 'archiveTooLarge'
                   ? t('export.tooLarge', LIMIT_VALUES)

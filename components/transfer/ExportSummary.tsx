@@ -7,7 +7,6 @@ import { useTranslation } from 'react-i18next';
 
 import { BottomBar } from '@/components/ui/BottomBar';
 import { Button } from '@/components/ui/Button';
-import { FieldError } from '@/components/ui/FieldError';
 import { ListRow } from '@/components/ui/ListRow';
 import { Notice } from '@/components/ui/Notice';
 import { ScreenBody } from '@/components/ui/ScreenBody';
@@ -28,7 +27,7 @@ export function ExportSummary({ result }: { result: ExportResult }): ReactNode {
     <ScreenBody
       footer={
         <BottomBar variant="plain" className="gap-3">
-          {sharing.isError && <FieldError message={t('export.shareFailed')} />}
+          {sharing.isError && <Notice variant="error" message={t('export.shareFailed')} />}
           <Button
             icon={Share}
             label={t('export.share')}

@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { type PropsWithChildren, type ReactNode, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -63,9 +62,7 @@ export function ImportReview({
     <ScreenBody
       footer={
         <BottomBar className="gap-2">
-          {failure && (
-            <Notice variant="error" icon={CircleAlert} {...describeImportFailure(t, failure)} />
-          )}
+          {failure && <Notice variant="error" {...describeImportFailure(t, failure)} />}
           {refusedRows.length > 0 && (
             <Text variant="caption" tone="textSecondary" className="text-center">
               {t('refused.summary', { count: refusedRows.length })}

@@ -5,7 +5,10 @@ import { View } from 'react-native';
 import { Icon } from './Icon';
 import { Text } from './Text';
 
-const VARIANT_CLASSES = { muted: 'min-h-6 bg-surfaceMuted', surface: 'min-h-7 bg-surface' };
+const VARIANT_CLASSES = {
+  muted: 'min-h-6 bg-surfaceMuted',
+  surface: 'min-h-7 border border-border bg-surface',
+};
 
 interface BadgeProps {
   label: string;

@@ -7,7 +7,7 @@ import { Icon } from './Icon';
 import { PressableScale } from './PressableScale';
 import { Text } from './Text';
 
-const ROW_CLASSES = 'min-h-[50px] flex-1 flex-row items-center gap-3 py-2';
+const ROW_CLASSES = 'min-h-[50px] flex-1 flex-row items-center gap-3 py-2.5';
 
 interface ListRowProps {
   label: string;

@@ -1,4 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { View } from 'react-native';
 
@@ -23,8 +24,8 @@ interface NoticeProps extends PropsWithChildren {
 export function Notice({
   title,
   message,
-  icon,
   variant = 'muted',
+  icon = variant === 'error' ? CircleAlert : undefined,
   action,
   children,
 }: NoticeProps): ReactNode {

@@ -1,4 +1,5 @@
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -38,7 +39,12 @@ export function EmptyYearInReview({
                 onPress={() => onSelectYear(latest.year)}
               />
             ) : (
-              <Button label={t('common:actions.capture')} variant="light" onPress={onCapture} />
+              <Button
+                label={t('common:actions.capture')}
+                icon={Plus}
+                variant="light"
+                onPress={onCapture}
+              />
             )}
           </EmptyState>
         </ScreenBody>

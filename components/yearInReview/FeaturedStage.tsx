@@ -18,6 +18,8 @@ import { FeaturedObject } from './FeaturedObject';
 
 // In a narrower column, the name is set smaller so that a long word does not break.
 const NARROW_COLUMN_WIDTH = 100;
+// A larger scale would break a twelve-letter word in its column.
+const MAX_NAME_FONT_SCALE = 1.1;
 
 interface FeaturedStageProps {
   exhibits: readonly Exhibit[];
@@ -94,7 +96,7 @@ export function FeaturedStage({
               tone="onPedestal"
               numberOfLines={2}
               allowFontScaling={allowFontScaling}
-              maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+              maxFontSizeMultiplier={MAX_NAME_FONT_SCALE}
               className="px-0.5 pt-0.5 text-center"
             >
               {name}
