@@ -9,6 +9,8 @@ const devSettingsSchema = z.object({
   isOffline: z.boolean().default(false),
   isCameraDenied: z.boolean().default(false),
   areNotificationsDenied: z.boolean().default(false),
+  /** Every database transaction fails, as on a full disk. */
+  shouldSavesFail: z.boolean().default(false),
   /** The database fails to open once. */
   shouldNextLaunchFail: z.boolean().default(false),
   /** These three apply only to the browser preview. */

@@ -1,3 +1,4 @@
+import type { Database } from '@/database/database';
 import type { Subscribe } from '@/lib/emitter';
 import type { Clock } from '@/services/clock';
 import type { Localization } from '@/services/localization';
@@ -65,6 +66,15 @@ export function overridePhotoPicker(
   };
 }
 
+function overrideDatabase(database: Database, store: DevSettingsStore): Database {
+  const runTransaction = database.transaction.bind(database);
+  database.transaction = (callback, config) => {
+    if (store.getSettings().shouldSavesFail) throw new Error('Simulated failure of a transaction');
+    return runTransaction(callback, config);
+  };
+  return database;
+}
+
 export function overrideOpenDatabase(
   openDatabase: Services['openDatabase'],
   store: DevSettingsStore,
@@ -72,7 +82,7 @@ export function overrideOpenDatabase(
   let shouldFail = store.getSettings().shouldNextLaunchFail;
   if (shouldFail) store.updateSettings({ shouldNextLaunchFail: false });
   return () => {
-    if (!shouldFail) return openDatabase();
+    if (!shouldFail) return overrideDatabase(openDatabase(), store);
     shouldFail = false;
     throw new Error('Simulated failure to open the database');
   };

@@ -10,6 +10,7 @@ const CONDITIONS = [
   { key: 'isOffline', label: 'Offline' },
   { key: 'isCameraDenied', label: 'Camera denied' },
   { key: 'areNotificationsDenied', label: 'Notifications denied' },
+  { key: 'shouldSavesFail', label: 'Saves fail' },
   { key: 'shouldNextLaunchFail', label: 'Next launch fails' },
 ] as const;
 const LOCALE_TAGS = [null, 'en-US', 'es-ES', 'es-MX', 'ja-JP', 'ko-KR', 'fr-FR'];

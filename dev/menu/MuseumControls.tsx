@@ -18,7 +18,7 @@ interface MuseumControlsProps {
 }
 
 export function MuseumControls({ environment, onDone }: MuseumControlsProps): ReactNode {
-  const { services, simulateShare } = environment;
+  const { services, simulateShare, fakeNotifier } = environment;
   const { language } = useLocale();
   const sampleLoad = useMuseumMutation(loadSampleMuseum);
   const share = useMutation({
@@ -26,6 +26,11 @@ export function MuseumControls({ environment, onDone }: MuseumControlsProps): Re
     onSuccess: onDone,
   });
   const error = sampleLoad.error ?? share.error;
+
+  function tapStaleNotification(): void {
+    fakeNotifier?.tapNotification('deleted-review');
+    onDone();
+  }
 
   return (
     <>
@@ -44,6 +49,9 @@ export function MuseumControls({ environment, onDone }: MuseumControlsProps): Re
           />
         ))}
       </ChipGroup>
+      {fakeNotifier && (
+        <Button label="Tap a stale notification" variant="outline" onPress={tapStaleNotification} />
+      )}
       {error && <Notice variant="error" message={error.message} />}
     </>
   );

@@ -1,6 +1,7 @@
 import Bell from 'lucide-react-native/icons/bell';
 import { type ReactNode, useEffect, useState } from 'react';
 import { Pressable } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Notice } from '@/components/ui/Notice';
 import { useTimeout } from '@/components/ui/useTimeout';
@@ -12,6 +13,7 @@ const VISIBLE_DURATION_MS = 10_000;
 
 /** Stands in for the system's notification banner. */
 export function NotificationBanner({ notifier }: { notifier: FakeNotifier }): ReactNode {
+  const insets = useSafeAreaInsets();
   const [notification, setNotification] = useState<ScheduledNotification | null>(null);
   useEffect(() => notifier.deliveries.subscribe(setNotification), [notifier]);
   useTimeout(() => setNotification(null), notification && VISIBLE_DURATION_MS);
@@ -23,6 +25,7 @@ export function NotificationBanner({ notifier }: { notifier: FakeNotifier }): Re
       aria-label={`Notification: ${notification.title}`}
       testID="dev-notification"
       className="absolute inset-x-2 top-2"
+      style={{ marginTop: insets.top }}
       onPress={() => {
         notifier.tapNotification(notification.reviewId);
         setNotification(null);

@@ -1,5 +1,5 @@
 import { type QueryOptions, useQueryClient } from '@tanstack/react-query';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 
 import { Chip } from '@/components/ui/Chip';
 import { ChipGroup } from '@/components/ui/ChipGroup';
@@ -15,6 +15,8 @@ const QUERY_MODES: Record<string, Pick<QueryOptions, 'persister'>> = {
 /** Shows the loading and error states, which a working database never reaches. */
 export function QueryControls({ onDone }: { onDone: () => void }): ReactNode {
   const queryClient = useQueryClient();
+  const [hasCrashed, setHasCrashed] = useState(false);
+  if (hasCrashed) throw new Error('Simulated failure to render');
 
   function setQueryMode(options: Pick<QueryOptions, 'persister'>): void {
     queryClient.setQueryDefaults([MUSEUM_QUERY_KEY], options);
@@ -27,6 +29,7 @@ export function QueryControls({ onDone }: { onDone: () => void }): ReactNode {
       {Object.entries(QUERY_MODES).map(([label, options]) => (
         <Chip key={label} role="button" label={label} onPress={() => setQueryMode(options)} />
       ))}
+      <Chip role="button" label="Crash now" onPress={() => setHasCrashed(true)} />
     </ChipGroup>
   );
 }

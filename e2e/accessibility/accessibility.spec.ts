@@ -1,8 +1,9 @@
 import { findAxeViolations, findControlViolations } from '../support/accessibility';
 import { expect, test } from '../support/fixtures';
 import { SCENARIOS } from '../walkthrough/scenarios';
-import { runScenario } from '../walkthrough/walkthrough';
+import { runScenario, SCENARIO_TIMEOUT_MS } from '../walkthrough/walkthrough';
 
+test.describe.configure({ timeout: SCENARIO_TIMEOUT_MS });
 test.use({ contextOptions: { reducedMotion: 'reduce' } });
 
 for (const scenario of SCENARIOS) {

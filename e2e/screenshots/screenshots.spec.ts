@@ -3,7 +3,7 @@ import { copyFile } from 'node:fs/promises';
 import { test } from '../support/fixtures';
 import type { Phone } from '../support/Phone';
 import { SCENARIOS } from '../walkthrough/scenarios';
-import { runScenario } from '../walkthrough/walkthrough';
+import { runScenario, SCENARIO_TIMEOUT_MS } from '../walkthrough/walkthrough';
 import { VARIANTS } from './variants';
 
 // A phone shows neither the dev tools nor the keyboard's focus ring.
@@ -35,6 +35,8 @@ async function saveFullLengthScreenshot(phone: Phone, path: string) {
   await phone.page.setViewportSize(viewport);
   await phone.waitUntilIdle();
 }
+
+test.describe.configure({ timeout: SCENARIO_TIMEOUT_MS });
 
 for (const [variantName, variant] of Object.entries(VARIANTS)) {
   const { language, colorScheme, viewport, ...devSettings } = variant;

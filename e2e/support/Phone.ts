@@ -39,6 +39,10 @@ export class Phone {
     await this.waitForSheetToClose();
   }
 
+  async waitForSheetToClose() {
+    await this.page.waitForFunction(() => !document.querySelector('[aria-modal]'));
+  }
+
   async waitForText(text: string) {
     await this.getText(text).waitFor();
   }
@@ -103,6 +107,11 @@ export class Phone {
     await this.page.getByTestId('dev-menu-handle').waitFor();
   }
 
+  /** Starts a sync, as returning to the app does. */
+  async enterForeground() {
+    await this.page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
+  }
+
   async openDevMenu() {
     await this.page.getByTestId('dev-menu-handle').click();
   }
@@ -134,9 +143,5 @@ export class Phone {
   private async pressDevMenuItem(label: string) {
     await this.openDevMenu();
     await this.getText(label).click();
-  }
-
-  private async waitForSheetToClose() {
-    await this.page.waitForFunction(() => !document.querySelector('[aria-modal]'));
   }
 }

@@ -3,6 +3,7 @@ import type { Route } from '@playwright/test';
 import type { Phone } from './Phone';
 
 export const SYNC_URL_PATTERN = /\/sync(\?|$)/;
+export const PEDESTAL_URL_PATTERN = '**/exhibits/*/pedestal';
 
 function createPause() {
   let resume = () => {};
@@ -47,6 +48,23 @@ export async function failRequests(
   await page.route(url, (route) => route.fulfill({ status, json: { code, message: code } }));
 }
 
+/** Drops the connection of every API request, except those of the test login. */
+export async function abortRequests({ page }: Phone) {
+  await page.route(
+    ({ pathname }) => !pathname.startsWith('/dev/'),
+    (route) => (route.request().resourceType() === 'xhr' ? route.abort() : route.fallback()),
+  );
+}
+
+/** Lasts until the app restarts. The preview's files are object URLs. */
+export async function failFileWrites({ page }: Phone) {
+  await page.evaluate(() => {
+    URL.createObjectURL = () => {
+      throw new Error('Simulated failure to write a file');
+    };
+  });
+}
+
 /** Lasts until the app restarts. */
 export async function stallImageDecoding({ page }: Phone, options: { afterImageCount: number }) {
   await page.evaluate(({ afterImageCount }) => {
@@ -55,4 +73,14 @@ export async function stallImageDecoding({ page }: Phone, options: { afterImageC
     window.createImageBitmap = (image: ImageBitmapSource) =>
       imageCount++ < afterImageCount ? decodeImage(image) : new Promise(() => {});
   }, options);
+}
+
+/** Stops batched work at its next `yieldToEventLoop`. Lasts until the app restarts. */
+export async function stallBatches({ page }: Phone) {
+  await page.evaluate(() => {
+    window.setTimeout = new Proxy(window.setTimeout, {
+      apply: (setTimer, _receiver, parameters) =>
+        parameters[1] === 0 ? 0 : Reflect.apply(setTimer, window, parameters),
+    });
+  });
 }

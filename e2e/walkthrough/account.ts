@@ -58,6 +58,9 @@ export async function visitBackupFailures(context: StepContext) {
   await phone.runDevAction('One image');
   await phone.selectChip(t('reasons.broken'));
   await phone.pressButton(t('actions.save'));
+  await phone.pressRow(t('titles:untitled'));
+  await inspectState('detail-untitled', { isTall: true });
+  await phone.pressButton(t('actions.back'));
   await phone.openTab(t('tabs.account'));
   await phone.scrollToText(t('account:status.refused'));
   await inspectState('account-refused', { isTall: true });

@@ -11,7 +11,7 @@ const TEN_DIGIT_PRICES = {
   ko: '9999999999',
 };
 
-async function addPhoto({ phone, t }: StepContext, photoName: string) {
+export async function addPhoto({ phone, t }: StepContext, photoName: string) {
   await phone.pressButton(t('capture:photo.add'));
   await phone.pickFiles(t('capture:sources.camera'), getSamplePhotoPath(photoName));
   await phone.waitForButton(t('capture:photo.replace'));
@@ -96,6 +96,13 @@ export async function visitKeepAdding({ phone, t, getSampleName, inspectState }:
   await phone.fillField(t('fields.name'), getSampleName('Wool scarf'));
   await phone.selectChip(t('reasons.other'));
   await inspectState('capture-keep-adding');
+  await phone.pressButton(t('actions.close'));
+  await phone.pressSheetButton(t('capture:discard.confirm'));
+}
+
+export async function visitSharedFile({ phone, t, inspectState }: StepContext) {
+  await phone.runDevAction('A file');
+  await inspectState('capture-shared-file');
   await phone.pressButton(t('actions.close'));
   await phone.pressSheetButton(t('capture:discard.confirm'));
 }

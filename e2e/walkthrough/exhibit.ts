@@ -1,4 +1,4 @@
-import { stallRequests } from '../support/faults';
+import { PEDESTAL_URL_PATTERN, stallRequests } from '../support/faults';
 import { createLongText } from './longText';
 import type { StepContext } from './walkthrough';
 
@@ -7,7 +7,11 @@ export async function visitDetail({ phone, t, getSampleName, inspectState }: Ste
   await inspectState('detail-name-only', { isTall: true });
   await phone.pressButton(t('actions.edit'));
   await inspectState('edit', { isTall: true });
+  await phone.fillField(t('fields.title'), getSampleName('Party dress'));
+  await inspectState('edit-title');
   await phone.pressButton(t('actions.close'));
+  await inspectState('edit-discard');
+  await phone.pressSheetButton(t('capture:discard.confirm'));
   await phone.pressButton(t('actions.back'));
 }
 
@@ -42,7 +46,7 @@ export async function visitLongPedestal(context: StepContext) {
   await inspectState('long-pedestal');
 
   await phone.pressButton(t('pedestal:adjust.title'));
-  await stallRequests(phone, '**/exhibits/*/pedestal');
+  await stallRequests(phone, PEDESTAL_URL_PATTERN);
   await phone.pressButton(t('pedestal:adjust.confirm'));
   await phone.waitForText(t('pedestal:preparing'));
   await inspectState('pedestal-preparing');

@@ -1,3 +1,4 @@
+import { stallBatches } from '../support/faults';
 import { expect } from '../support/fixtures';
 import type { StepContext } from './walkthrough';
 
@@ -39,12 +40,22 @@ export async function visitSearch({ phone, t, getSampleName, inspectState }: Ste
   await phone.page.getByRole('checkbox', { name: t('categories.kitchen') }).click();
   await phone.closeSheet();
   await inspectState('gallery-filtered');
-  await phone.pressButton(t('ui.remove', { label: t('categories.kitchen') }));
+  await phone.pressButton(t('gallery:filters.title'));
+  await phone.page.getByRole('checkbox', { name: t('gallery:filters.needsName') }).click();
+  await phone.closeSheet();
+  await inspectState('gallery-filtered-empty');
+  await phone.pressButton(t('gallery:noMatch.clearFilters'));
 }
 
-export async function visitSelection({ phone, t, getSampleName, inspectState }: StepContext) {
-  await phone.getRow(getSampleName('Film camera')).click({ delay: LONG_PRESS_MS });
+async function selectAllExhibits({ phone, t, getSampleName }: StepContext, englishName: string) {
+  const cards = phone.page.getByRole('button', { name: getSampleName(englishName) });
+  await cards.first().click({ delay: LONG_PRESS_MS });
   await phone.pressButton(t('gallery:selection.selectAll'));
+}
+
+export async function visitSelection(context: StepContext) {
+  const { phone, t, inspectState } = context;
+  await selectAllExhibits(context, 'Film camera');
   await inspectState('selection');
 
   const sheetButtons = {
@@ -59,6 +70,18 @@ export async function visitSelection({ phone, t, getSampleName, inspectState }: 
     await phone.closeSheet();
   }
   await phone.pressButton(t('gallery:selection.cancel'));
+}
+
+export async function visitSelectionProgress(context: StepContext) {
+  const { phone, t, inspectState } = context;
+  await phone.openTab(t('tabs.gallery'));
+  await selectAllExhibits(context, 'Cookbook');
+  await phone.pressButton(t('fields.reason'));
+  await phone.waitUntilIdle();
+  await stallBatches(phone);
+  await phone.pressSheetButton(t('reasons.duplicate'));
+  await phone.page.getByRole('progressbar').waitFor();
+  await inspectState('selection-progress');
 }
 
 export async function visitWidgetPreview({ phone, t, inspectState }: StepContext) {

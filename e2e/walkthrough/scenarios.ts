@@ -5,19 +5,41 @@ import {
   visitKeepAdding,
   visitLongExhibit,
   visitLongTotals,
+  visitSharedFile,
 } from './capture';
 import { visitDetail, visitLongPedestal, visitPedestal, visitPendingPedestal } from './exhibit';
+import {
+  visitCaptureFailures,
+  visitFileFailures,
+  visitPedestalFailures,
+  visitUnreachableServer,
+} from './failures';
 import { visitEmptyTabs, visitFailureScreen, visitQueryStates } from './firstLaunch';
 import {
   loadSampleMuseum,
   visitGallery,
   visitSearch,
   visitSelection,
+  visitSelectionProgress,
   visitWidgetPreview,
 } from './gallery';
-import { visitBeforeYouBuy, visitPatterns, visitYearInReview } from './insights';
-import { visitNextYear, visitReviewPrompt, visitReviewQueue } from './reviews';
-import { visitArchiveImport, visitCsvImport, visitExport, visitExportProgress } from './transfer';
+import { visitBeforeYouBuy, visitPatterns, visitSparseYear, visitYearInReview } from './insights';
+import {
+  visitAnswerEditor,
+  visitNextYear,
+  visitReviewPrompt,
+  visitReviewQueue,
+  visitStaleNotification,
+} from './reviews';
+import { visitNamesOnly, visitSharedAccount } from './secondPhone';
+import {
+  visitArchiveImport,
+  visitCsvImport,
+  visitExport,
+  visitExportProgress,
+  visitLargeImport,
+  visitRepeatedImport,
+} from './transfer';
 import type { Scenario } from './walkthrough';
 
 export const SCENARIOS: Scenario[] = [
@@ -26,10 +48,12 @@ export const SCENARIOS: Scenario[] = [
     devSettings: { isOffline: true, isCameraDenied: true, isNotificationPromptPending: true },
     steps: [
       visitEmptyTabs,
+      visitStaleNotification,
       visitCapture,
       visitLongExhibit,
       visitPendingPedestal,
       visitKeepAdding,
+      visitSharedFile,
       visitLongTotals,
       visitOfflineAccount,
       visitBatchCapture,
@@ -46,6 +70,7 @@ export const SCENARIOS: Scenario[] = [
       visitPedestal,
       visitYearInReview,
       visitReviewPrompt,
+      visitAnswerEditor,
       visitPatterns,
       visitBeforeYouBuy,
       visitWidgetPreview,
@@ -61,11 +86,21 @@ export const SCENARIOS: Scenario[] = [
       visitAccount,
       visitRestore,
       visitExportProgress,
+      visitRepeatedImport,
       visitCsvImport,
       visitReviewQueue,
       visitBackupFailures,
       visitQueryStates,
+      visitSparseYear,
       visitFailureScreen,
     ],
+  },
+  {
+    name: 'two phones',
+    steps: [visitNamesOnly, visitSharedAccount, visitLargeImport, visitSelectionProgress],
+  },
+  {
+    name: 'failures',
+    steps: [visitCaptureFailures, visitPedestalFailures, visitFileFailures, visitUnreachableServer],
   },
 ];

@@ -10,6 +10,8 @@ import type { Catalogue } from '@/locales/catalogues';
 import type { OpenPhone } from '../support/fixtures';
 import type { Phone } from '../support/Phone';
 
+export const SCENARIO_TIMEOUT_MS = 480_000;
+
 // The sample museum's dates are relative to today, and December gives it a full year.
 const START_TIME_MS = Date.parse('2026-12-12T12:00:00Z');
 const LOCALE_TAGS = { en: 'en-US', es: 'es-ES', ja: 'ja-JP', ko: 'ko-KR' };
@@ -28,6 +30,7 @@ export interface StepContext {
   inspectState: (stateName: string, options?: StateOptions) => Promise<void>;
   /** `createImage` returns a file path. It runs only if the inspector takes images. */
   inspectImage: (imageName: string, createImage: () => Promise<string>) => Promise<void>;
+  openSecondPhone: () => Promise<StepContext>;
 }
 
 /** Steps that run in order on one phone. Each starts and ends on a tab, except for the last. */
@@ -48,12 +51,13 @@ interface RunOptions {
 export async function runScenario(scenario: Scenario, options: RunOptions) {
   const { openPhone, language, devSettings, onState, onImage } = options;
   const localeTag = LOCALE_TAGS[language];
-  const phone = await openPhone({
+  const phoneSettings = {
     localeTag,
     clockOffsetDays: (START_TIME_MS - Date.now()) / DAY_MS,
     ...scenario.devSettings,
     ...devSettings,
-  });
+  };
+  const phone = await openPhone(phoneSettings);
 
   const context: StepContext = {
     phone,
@@ -70,6 +74,7 @@ export async function runScenario(scenario: Scenario, options: RunOptions) {
       await onState(phone, stateName, stateOptions);
     },
     inspectImage: async (imageName, createImage) => onImage?.(imageName, createImage),
+    openSecondPhone: async () => ({ ...context, phone: await openPhone(phoneSettings) }),
   };
   for (const runStep of scenario.steps) await runStep(context);
 }
