@@ -115,6 +115,16 @@ testList(
 );
 
 testList(
+  'the share extension awaits each image instead of starting a task for it',
+  () =>
+    listMatches(
+      'ios/ShareExtension/ShareViewController.swift',
+      /func handleImages\(.*\s+(\S+) \{/g,
+    ),
+  ['do'],
+);
+
+testList(
   'the iOS widget has its fonts',
   () =>
     listPlistStrings('targets/widget/Info.plist', 'UIAppFonts').filter((fileName) =>
@@ -158,7 +168,17 @@ testList('Android requests only the permissions in use', listAndroidPermissions,
 
 for (const [action, expectedData] of Object.entries({
   VIEW: ['vitrine', 'exp+vitrine'],
-  SEND: ['image/*', 'video/*', 'audio/*', 'application/*'],
+  SEND: [
+    'image/*',
+    'video/*',
+    'audio/*',
+    'application/*',
+    'text/csv',
+    'text/comma-separated-values',
+    'text/tab-separated-values',
+    'text/markdown',
+    'text/rtf',
+  ],
   SEND_MULTIPLE: ['image/*'],
 })) {
   testList(
