@@ -80,7 +80,9 @@ export async function stallBatches({ page }: Phone) {
   await page.evaluate(() => {
     window.setTimeout = new Proxy(window.setTimeout, {
       apply: (setTimer, _receiver, parameters) =>
-        parameters[1] === 0 ? 0 : Reflect.apply(setTimer, window, parameters),
+        new Error().stack?.includes('yieldToEventLoop')
+          ? 0
+          : Reflect.apply(setTimer, window, parameters),
     });
   });
 }
