@@ -16,6 +16,8 @@ import { useGridLayout } from './useGridLayout';
 
 // Below this width, most names and most title suffixes take two lines each.
 const MIN_THREE_LINE_CARD_WIDTH = 160;
+// Below this width, a Japanese title suffix of nine characters needs smaller text to fit a line.
+const MIN_REGULAR_CARD_WIDTH = 150;
 
 interface ExhibitCardProps {
   exhibit: GalleryExhibit;
@@ -37,7 +39,7 @@ export const ExhibitCard = memo(function ExhibitCard({
   const { haptics } = useServices();
   const { formatMonthAndDay } = useLocale();
   const { cardWidth, imageHeight } = useGridLayout();
-  const isNarrow = cardWidth < MIN_THREE_LINE_CARD_WIDTH;
+  const isNarrow = cardWidth < MIN_REGULAR_CARD_WIDTH;
 
   function toggleSelection(): void {
     haptics.playFeedback('selection');
@@ -58,9 +60,14 @@ export const ExhibitCard = memo(function ExhibitCard({
       <View className="overflow-hidden rounded-t-card">
         <ExhibitImage exhibit={exhibit} width={cardWidth} height={imageHeight} />
       </View>
-      <View className={`gap-1 pb-3 pt-2.5 ${isNarrow ? 'px-2.5' : 'px-3'}`}>
+      <View className={`gap-1 pb-3 pt-2.5 ${isNarrow ? 'px-2' : 'px-3'}`}>
         <NumberAndDate number={exhibit.number} dateText={formatMonthAndDay(exhibit.letGoAt)} />
-        <ExhibitLabel exhibit={exhibit} layout="stacked" numberOfLines={isNarrow ? 4 : 3} />
+        <ExhibitLabel
+          exhibit={exhibit}
+          layout="stacked"
+          variant={isNarrow ? 'caption' : 'cardTitle'}
+          numberOfLines={cardWidth < MIN_THREE_LINE_CARD_WIDTH ? 4 : 3}
+        />
       </View>
       {isSelecting && <SelectionMark isSelected={isSelected} />}
     </PressableScale>

@@ -15,13 +15,13 @@ export function YearPreviewCard({ year, exhibitCount, exhibit }: YearPreview): R
   const navigation = useNavigation();
   return (
     <PressableScale
-      className="flex-row items-center rounded-card border border-border bg-pedestalBackground p-2.5 pr-3"
+      className="flex-row items-center rounded-card border border-border bg-pedestalBackground p-2.5"
       onPress={() => navigation.navigate('YearInReview', { year })}
     >
       <View className="overflow-hidden rounded-b-thumbnail rounded-t-[36px]">
         <ExhibitImage exhibit={exhibit} width={72} height={84} />
       </View>
-      <View className="ml-3.5 flex-1">
+      <View className="ml-3 flex-1">
         <Text variant="heading" tone="onPedestal">
           {t('yearPreview.title', { year: String(year) })}
         </Text>
@@ -29,7 +29,7 @@ export function YearPreviewCard({ year, exhibitCount, exhibit }: YearPreview): R
           {t('yearPreview.caption', { count: exhibitCount })}
         </Text>
       </View>
-      <Icon icon={ChevronRight} tone="onPedestal" />
+      <Icon icon={ChevronRight} size={18} tone="onPedestal" />
     </PressableScale>
   );
 }
