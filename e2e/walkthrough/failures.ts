@@ -89,6 +89,8 @@ export async function visitUnreachableServer({ phone, t, inspectState }: StepCon
   await inspectState('account-sign-out-unsynced');
   await phone.closeSheet();
   await phone.pressButton(t('account:deleteAll.label'));
+  // Playwright would scroll the whole modal to reach a button that is still sliding in.
+  await phone.waitUntilIdle();
   await phone.pressButton(t('account:deleteAll.confirm'));
   await phone.page.getByRole('alert').getByText(failureMessage).waitFor();
   await inspectState('account-delete-failed');
