@@ -8,14 +8,12 @@ export type Database = pg.Pool | pg.ClientBase;
 
 /** Parses columns into their wire types. */
 function createTypeOverrides(): pg.CustomTypesConfig {
-  const { DATE, INT8, TIMESTAMPTZ } = pg.types.builtins;
-  const parseTimestamp = pg.types.getTypeParser(TIMESTAMPTZ) as (text: string) => Date;
+  const { DATE, INT8 } = pg.types.builtins;
   const overrides = new pg.TypeOverrides();
   // The default parser returns local midnight, which is another day in another time zone.
   overrides.setTypeParser(DATE, String);
   // Validation keeps every bigint below Number.MAX_SAFE_INTEGER.
   overrides.setTypeParser(INT8, Number);
-  overrides.setTypeParser(TIMESTAMPTZ, (text) => parseTimestamp(text).toISOString());
   return overrides;
 }
 

@@ -1,5 +1,7 @@
 import { describe, expect, it } from 'vitest';
 
+import { withTransaction } from '../../src/database/transaction.js';
+import { pullChanges } from '../../src/modules/sync/pullService.js';
 import { createClient } from '../support/client.js';
 import { buildExhibit, buildExhibits, buildReview, buildSettings } from '../support/factories.js';
 import { setUpTestServer } from '../support/testServer.js';
@@ -71,6 +73,18 @@ describe('GET /sync', () => {
     const page = await client.pull();
 
     expect([page.exhibits.length, page.hasMore]).toEqual([500, false]);
+  });
+
+  it('returns UTC timestamps from a database in another time zone', async () => {
+    const client = await createClient(server);
+    await client.push({ exhibits: [buildExhibit({ createdAt: '2026-01-01T20:30:00.050Z' })] });
+
+    const page = await withTransaction(server.pool, async (connection) => {
+      await connection.query("SET LOCAL TIME ZONE 'Asia/Kathmandu'");
+      return pullChanges(connection, client.ownerId, undefined);
+    });
+
+    expect(page.exhibits[0].createdAt).toBe('2026-01-01T20:30:00.050Z');
   });
 
   it('misses no record that commits during polling', async () => {

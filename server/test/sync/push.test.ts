@@ -25,6 +25,10 @@ describe('POST /sync', () => {
     ['a price of 0', { priceMinor: 0, priceCurrency: 'JPY' }],
     ['a ten-digit price', { priceMinor: 9_999_999_999, priceCurrency: 'KRW' }],
     ['three dates', { boughtAt: '1899-12-31', lastUsedAt: '2024-02-29', letGoAt: '2999-01-01' }],
+    [
+      'the extreme timestamps',
+      { createdAt: '0001-01-01T00:00:00.001Z', updatedAt: '9999-12-31T23:59:59.990Z' },
+    ],
     ['a disposal method', { disposalMethod: 'given_away' }],
   ] as const)('stores an exhibit with %s unchanged', async (_description, fields) => {
     const client = await createClient(server);

@@ -19,17 +19,25 @@ export function createOwnerChangedError(): ApiError {
   });
 }
 
-export async function lockOwner(client: PoolClient, ownerId: string): Promise<OwnerTransaction> {
-  const { rowCount } = await client.query('SELECT FROM owners WHERE id = $1 FOR UPDATE', [ownerId]);
-  if (rowCount === 0) throw createOwnerChangedError();
-  return { client, ownerId };
+/** Returns the highest version that the owner's records have. */
+export async function lockOwner(client: PoolClient, ownerId: string): Promise<number> {
+  const { rows } = await client.query<{ version: number }>(
+    'SELECT version FROM owners WHERE id = $1 FOR UPDATE',
+    [ownerId],
+  );
+  const [owner] = rows;
+  if (!owner) throw createOwnerChangedError();
+  return owner.version;
 }
 
 /** Serializes the writes of one owner, so that record versions commit in ascending order. */
 export function withOwnerLock<Result>(
   pool: Pool,
   ownerId: string,
-  callback: (transaction: OwnerTransaction) => Promise<Result>,
+  callback: (transaction: OwnerTransaction, ownerVersion: number) => Promise<Result>,
 ): Promise<Result> {
-  return withTransaction(pool, async (client) => callback(await lockOwner(client, ownerId)));
+  return withTransaction(pool, async (client) => {
+    const ownerVersion = await lockOwner(client, ownerId);
+    return callback({ client, ownerId }, ownerVersion);
+  });
 }

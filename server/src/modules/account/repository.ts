@@ -1,5 +1,4 @@
 import type { Database } from '../../database/pool.js';
-import { getSingleRow } from '../../database/rows.js';
 import type { IdentityProvider } from '../auth/schemas.js';
 import { createOwnerChangedError, type OwnerTransaction } from './ownerLock.js';
 
@@ -31,18 +30,6 @@ export async function getOwner(database: Database, ownerId: string): Promise<Own
   const owner = await findOwner(database, ownerId);
   if (!owner) throw createOwnerChangedError();
   return owner;
-}
-
-/** Reserves `versionCount` consecutive versions and returns the first. */
-export async function reserveVersions(
-  { client, ownerId }: OwnerTransaction,
-  versionCount: number,
-): Promise<number> {
-  const result = await client.query<{ version: number }>(
-    'UPDATE owners SET version = version + $2 WHERE id = $1 RETURNING version',
-    [ownerId, versionCount],
-  );
-  return getSingleRow(result).version - versionCount + 1;
 }
 
 export async function findOwnerIdByRecoveryCodeHash(

@@ -24,11 +24,12 @@ export async function findMedia(
 }
 
 export async function findMissingMediaIds(
-  { client, ownerId }: OwnerTransaction,
+  database: Database,
+  ownerId: string,
   mediaIds: string[],
 ): Promise<string[]> {
   if (mediaIds.length === 0) return [];
-  const { rows } = await client.query<Pick<Media, 'id'>>(
+  const { rows } = await database.query<Pick<Media, 'id'>>(
     `SELECT unnest($2::uuid[]) AS id
      EXCEPT SELECT id FROM media WHERE owner_id = $1 AND id = ANY($2)`,
     [ownerId, mediaIds],

@@ -1,3 +1,4 @@
+import { buildSelectList } from '../../database/columns.js';
 import type { Database } from '../../database/pool.js';
 import { getSingleRow } from '../../database/rows.js';
 import type { OwnerTransaction } from '../account/ownerLock.js';
@@ -9,6 +10,8 @@ import {
 } from './exhibitRow.js';
 import type { Exhibit, ExhibitRecord } from './recordSchemas.js';
 import { type SaveMode, saveVersionedRows, type VersionRange } from './versionRepository.js';
+
+const SELECT_EXHIBITS = `SELECT ${buildSelectList(EXHIBIT_COLUMN_TYPES)} FROM exhibits`;
 
 async function queryExhibits(
   database: Database,
@@ -26,7 +29,7 @@ export function listExhibits(
 ): Promise<ExhibitRecord[]> {
   return queryExhibits(
     database,
-    'SELECT * FROM exhibits WHERE owner_id = $1 AND version > $2 AND version <= $3 ORDER BY version',
+    `${SELECT_EXHIBITS} WHERE owner_id = $1 AND version > $2 AND version <= $3 ORDER BY version`,
     [ownerId, range.after, range.through],
   );
 }
@@ -36,7 +39,7 @@ export function findExhibitsByIds(
   ownerId: string,
   ids: string[],
 ): Promise<ExhibitRecord[]> {
-  const sql = 'SELECT * FROM exhibits WHERE owner_id = $1 AND id = ANY($2)';
+  const sql = `${SELECT_EXHIBITS} WHERE owner_id = $1 AND id = ANY($2)`;
   return queryExhibits(database, sql, [ownerId, ids]);
 }
 
@@ -44,7 +47,7 @@ export function findExhibitsByNumbers(
   { client, ownerId }: OwnerTransaction,
   numbers: number[],
 ): Promise<ExhibitRecord[]> {
-  const sql = 'SELECT * FROM exhibits WHERE owner_id = $1 AND number = ANY($2)';
+  const sql = `${SELECT_EXHIBITS} WHERE owner_id = $1 AND number = ANY($2)`;
   return queryExhibits(client, sql, [ownerId, numbers]);
 }
 

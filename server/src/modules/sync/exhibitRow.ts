@@ -1,5 +1,5 @@
+import type { ColumnTypes } from '../../database/columns.js';
 import type { Exhibit, ExhibitRecord } from './recordSchemas.js';
-import type { ColumnTypes } from './versionRepository.js';
 
 interface LiveRow {
   id: string;

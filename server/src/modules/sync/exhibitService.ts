@@ -7,7 +7,7 @@ import {
   saveExhibits,
 } from './exhibitRepository.js';
 import { mergeById, mergeExhibit } from './merge.js';
-import { assignNumbers } from './numbering.js';
+import { renumberDisplaced, resolveProposals } from './numbering.js';
 import type { Exhibit, ExhibitRecord } from './recordSchemas.js';
 import { deleteReviews } from './reviewRepository.js';
 
@@ -41,8 +41,11 @@ async function resolveNumbers(
   const storedHolders = await findExhibitsByNumbers(transaction, proposedNumbers);
   // The same batch may edit or delete a holder.
   const holders = storedHolders.map((holder) => exhibitsById.get(holder.id) ?? holder);
+  const proposals = resolveProposals(newExhibits, holders);
+  if (proposals.displaced.length === 0) return merged;
+
   const maxNumber = await getMaxExhibitNumber(transaction);
-  for (const exhibit of assignNumbers(newExhibits, holders, maxNumber)) {
+  for (const exhibit of renumberDisplaced(proposals, maxNumber)) {
     exhibitsById.set(exhibit.id, exhibit);
   }
   return [...exhibitsById.values()];

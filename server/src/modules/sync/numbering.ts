@@ -12,19 +12,20 @@ function compareByCreation(first: ExhibitRecord, second: ExhibitRecord): number 
   return Date.parse(first.createdAt) - Date.parse(second.createdAt) || first.number - second.number;
 }
 
-/**
- * Resolves the numbers that `newExhibits` propose. `storedHolders` are the stored exhibits that
- * have one of those numbers. Returns every new exhibit and each renumbered holder.
- */
-export function assignNumbers(
+interface ResolvedProposals {
+  accepted: ExhibitRecord[];
+  /** New and stored exhibits that need another number. */
+  displaced: ExhibitRecord[];
+}
+
+/** `storedHolders` are the stored exhibits that have a number which `newExhibits` propose. */
+export function resolveProposals(
   newExhibits: ExhibitRecord[],
   storedHolders: ExhibitRecord[],
-  storedMaxNumber: number,
-): ExhibitRecord[] {
+): ResolvedProposals {
   const storedByNumber = new Map(storedHolders.map((holder) => [holder.number, holder]));
   const acceptedByNumber = new Map<number, ExhibitRecord>();
   const displaced: ExhibitRecord[] = [];
-  let maxNumber = storedMaxNumber;
 
   for (const exhibit of newExhibits) {
     const holder = acceptedByNumber.get(exhibit.number) ?? storedByNumber.get(exhibit.number);
@@ -34,12 +35,17 @@ export function assignNumbers(
     }
     if (holder) displaced.push(holder);
     acceptedByNumber.set(exhibit.number, exhibit);
-    maxNumber = Math.max(maxNumber, exhibit.number);
   }
+  return { accepted: [...acceptedByNumber.values()], displaced };
+}
 
-  // Renumbering after the whole batch keeps one conflict from cascading into the next proposal.
-  const renumbered = displaced
-    .sort(compareByCreation)
+/** Renumbering after the whole batch keeps one conflict from cascading into the next proposal. */
+export function renumberDisplaced(
+  { accepted, displaced }: ResolvedProposals,
+  storedMaxNumber: number,
+): ExhibitRecord[] {
+  const maxNumber = accepted.reduce((max, { number }) => Math.max(max, number), storedMaxNumber);
+  return displaced
+    .toSorted(compareByCreation)
     .map((exhibit, index) => ({ ...exhibit, number: maxNumber + index + 1 }));
-  return [...acceptedByNumber.values(), ...renumbered];
 }

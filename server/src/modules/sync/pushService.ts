@@ -49,18 +49,22 @@ export async function storeRecords(
   return photoIds;
 }
 
-export function pushChanges(
+export async function pushChanges(
   { pool, limits }: SyncDependencies,
   ownerId: string,
   envelope: PushEnvelope,
 ): Promise<PushResponse> {
   const validated = validateRecords(envelope);
-  return withOwnerLock(pool, ownerId, async (transaction) => {
-    const accepted = await applyRecordQuota(transaction, validated.batch, limits.recordQuota);
-    const photoIds = await storeRecords(transaction, accepted.batch);
-    return {
-      rejectedRecords: [...validated.rejectedRecords, ...accepted.rejectedRecords],
-      missingMediaIds: await findMissingMediaIds(transaction, photoIds),
-    };
+  const { recordQuota } = limits;
+  const result = await withOwnerLock(pool, ownerId, async (transaction, ownerVersion) => {
+    const { batch, rejectedRecords } = await applyRecordQuota(transaction, validated.batch, {
+      recordQuota,
+      ownerVersion,
+    });
+    return { rejectedRecords, photoIds: await storeRecords(transaction, batch) };
   });
+  return {
+    rejectedRecords: [...validated.rejectedRecords, ...result.rejectedRecords],
+    missingMediaIds: await findMissingMediaIds(pool, ownerId, result.photoIds),
+  };
 }

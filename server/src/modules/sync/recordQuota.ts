@@ -1,5 +1,4 @@
 import type { OwnerTransaction } from '../account/ownerLock.js';
-import { getOwner } from '../account/repository.js';
 import { findExhibitsByIds } from './exhibitRepository.js';
 import { findReviewsByIds } from './reviewRepository.js';
 import type { RecordBatch, RejectedRecord } from './schemas.js';
@@ -10,13 +9,12 @@ import { countRecords } from './versionRepository.js';
 export async function applyRecordQuota(
   transaction: OwnerTransaction,
   batch: RecordBatch,
-  recordQuota: number,
+  { recordQuota, ownerVersion }: { recordQuota: number; ownerVersion: number },
 ): Promise<FilteredBatch> {
   const { client, ownerId } = transaction;
   const ids = [...batch.exhibits, ...batch.reviews].map((record) => record.id);
   // Every stored record has taken a version, so most pushes need no count.
-  const { version } = await getOwner(client, ownerId);
-  if (version + ids.length <= recordQuota) return { batch, rejectedRecords: [] };
+  if (ownerVersion + ids.length <= recordQuota) return { batch, rejectedRecords: [] };
 
   let recordCount = await countRecords(transaction);
   const rejectedRecords: RejectedRecord[] = [];

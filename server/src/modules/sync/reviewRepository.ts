@@ -1,12 +1,8 @@
+import { buildSelectList, type ColumnTypes } from '../../database/columns.js';
 import type { Database } from '../../database/pool.js';
 import type { OwnerTransaction } from '../account/ownerLock.js';
 import type { Review } from './recordSchemas.js';
-import {
-  type ColumnTypes,
-  type SaveMode,
-  saveVersionedRows,
-  type VersionRange,
-} from './versionRepository.js';
+import { type SaveMode, saveVersionedRows, type VersionRange } from './versionRepository.js';
 
 interface ReviewRow {
   id: string;
@@ -29,6 +25,8 @@ const REVIEW_COLUMN_TYPES: ColumnTypes<ReviewRow> = {
   schedule_edited_at: 'bigint',
   outcome_edited_at: 'bigint',
 };
+
+const SELECT_REVIEWS = `SELECT ${buildSelectList(REVIEW_COLUMN_TYPES)} FROM reviews`;
 
 function convertToRow(review: Review): ReviewRow {
   return {
@@ -61,7 +59,7 @@ export async function listReviews(
   range: VersionRange,
 ): Promise<Review[]> {
   const { rows } = await database.query<ReviewRow>(
-    'SELECT * FROM reviews WHERE owner_id = $1 AND version > $2 AND version <= $3 ORDER BY version',
+    `${SELECT_REVIEWS} WHERE owner_id = $1 AND version > $2 AND version <= $3 ORDER BY version`,
     [ownerId, range.after, range.through],
   );
   return rows.map(convertFromRow);
@@ -72,7 +70,7 @@ export async function findReviewsByIds(
   ids: string[],
 ): Promise<Review[]> {
   const { rows } = await client.query<ReviewRow>(
-    'SELECT * FROM reviews WHERE owner_id = $1 AND id = ANY($2)',
+    `${SELECT_REVIEWS} WHERE owner_id = $1 AND id = ANY($2)`,
     [ownerId, ids],
   );
   return rows.map(convertFromRow);

@@ -1,7 +1,8 @@
+import type { ColumnTypes } from '../../database/columns.js';
 import type { Database } from '../../database/pool.js';
 import type { OwnerTransaction } from '../account/ownerLock.js';
 import type { Settings } from './recordSchemas.js';
-import { type ColumnTypes, saveVersionedRows, type VersionRange } from './versionRepository.js';
+import { saveVersionedRows, type VersionRange } from './versionRepository.js';
 
 interface SettingsRow {
   display_currency: string;

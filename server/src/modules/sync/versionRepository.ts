@@ -1,12 +1,9 @@
+import { toArrayParameter } from '../../database/columns.js';
 import type { Database } from '../../database/pool.js';
 import { getSingleRow } from '../../database/rows.js';
 import type { OwnerTransaction } from '../account/ownerLock.js';
-import { reserveVersions } from '../account/repository.js';
 
 const VERSIONED_TABLES = ['exhibits', 'reviews', 'settings'] as const;
-
-/** The PostgreSQL type of each column of `Row`. */
-export type ColumnTypes<Row> = Record<keyof Row, string>;
 
 /** The versions greater than `after` and not greater than `through`. */
 export interface VersionRange {
@@ -46,11 +43,6 @@ export async function limitVersionRange(
 /** `insert` is faster, and requires that none of the rows is stored yet. */
 export type SaveMode = 'insert' | 'upsert';
 
-/** Only text needs the driver's escaping, which is several times slower than joining. */
-function toArrayParameter(columnType: string, values: unknown[]): unknown[] | string {
-  return columnType === 'text' ? values : `{${values.map((value) => value ?? 'NULL').join()}}`;
-}
-
 /**
  * Saves `rows` in one statement, giving each the owner's next version. A column that a row omits
  * becomes NULL.
@@ -63,7 +55,6 @@ export async function saveVersionedRows<Column extends string>(
   mode: SaveMode,
 ): Promise<void> {
   if (rows.length === 0) return;
-  const firstVersion = await reserveVersions(transaction, rows.length);
   const columns = Object.keys(columnTypes) as Column[];
   const parameters = columns.map((column, index) => `$${index + 3}::${columnTypes[column]}[]`);
   const assignments = columns.map((column) => `${column} = excluded.${column}`);
@@ -76,11 +67,14 @@ export async function saveVersionedRows<Column extends string>(
     ),
   );
   await transaction.client.query(
-    `INSERT INTO ${table} (owner_id, version, ${columns.join()})
-     SELECT $1, $2 + ordinality - 1, ${columns.join()}
+    `WITH owner AS (
+       UPDATE owners SET version = version + $2 WHERE id = $1 RETURNING version - $2 AS old_version
+     )
+     INSERT INTO ${table} (owner_id, version, ${columns.join()})
+     SELECT $1, (SELECT old_version FROM owner) + ordinality, ${columns.join()}
      FROM unnest(${parameters.join()}) WITH ORDINALITY AS input (${columns.join()}, ordinality)
      ${mode === 'upsert' ? conflictClause : ''}`,
-    [transaction.ownerId, firstVersion, ...arrays],
+    [transaction.ownerId, rows.length, ...arrays],
   );
 }
 
