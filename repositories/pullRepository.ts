@@ -2,7 +2,7 @@ import { sql } from 'drizzle-orm';
 
 import { toJsonTable, upsertRows } from '@/database/bulkStatements';
 import type { Database } from '@/database/database';
-import { exhibits, tombstones } from '@/database/schema';
+import { exhibits, outbox, tombstones } from '@/database/schema';
 import type { ExhibitRecord, Tombstone } from '@/domain/exhibits/exhibit';
 import { refreshGeneratedValues } from '@/domain/exhibits/refreshGeneratedValues';
 import type { Review } from '@/domain/reviews/review';
@@ -13,7 +13,7 @@ import { storeTombstones } from './exhibitRepository';
 import { buildExhibitRow } from './exhibitRow';
 import { dequeueRecords, findQueuedIds, type RecordType } from './outboxRepository';
 import { cancelExistingCutoutRequests, findQueuedRemovalIds } from './pedestalQueueRepository';
-import { findMediaByExhibitId, findTombstones } from './recordRepository';
+import { findMediaByExhibitId } from './recordRepository';
 import { storeReviews } from './reviewRepository';
 import { SETTINGS_ID, storeSettings } from './settingsRepository';
 
@@ -30,10 +30,12 @@ function getIdsWithCutout(records: readonly ExhibitRecord[]): string[] {
  * records, which the server merges and sends again after the push.
  */
 function findProtectedIds(database: Database, recordType: RecordType, ids: string[]): Set<string> {
-  return new Set([
-    ...findQueuedIds(database, recordType, ids),
-    ...getIds(findTombstones(database, ids)),
-  ]);
+  const rows = database.all<{ value: string }>(sql`
+    SELECT value FROM ${toJsonTable(ids)}
+    WHERE EXISTS (SELECT 1 FROM ${tombstones} WHERE ${tombstones.id} = value)
+      OR EXISTS (SELECT 1 FROM ${outbox} WHERE record_type = ${recordType} AND record_id = value)
+  `);
+  return new Set(rows.map(({ value }) => value));
 }
 
 function adoptNumbers(database: Database, records: readonly ExhibitRecord[]): void {
