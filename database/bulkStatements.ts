@@ -77,11 +77,12 @@ export function upsertRows<Table extends SQLiteTable>(
 ): void {
   if (rows.length === 0) return;
 
-  const columns = Object.entries<SQLiteColumn>(getTableColumns(table));
-  const names = columns.map(([, { name }]) => name).join();
+  const properties = Object.keys(getTableColumns(table));
+  const columns = Object.values<SQLiteColumn>(getTableColumns(table));
+  const names = columns.map(({ name }) => name).join();
   const values = columns.map((_column, index) => `row_values ->> '$[${index}]'`).join();
-  const newValues = columns.map(([, { name }]) => `excluded.${name}`).join();
-  const valueLists = rows.map((row) => columns.map(([property]): unknown => row[property]));
+  const newValues = columns.map(({ name }) => `excluded.${name}`).join();
+  const valueLists = rows.map((row) => properties.map((property): unknown => row[property]));
 
   // Materializing parses each row once, not once for each column. Without `WHERE true`, SQLite
   // parses `ON CONFLICT` as a join condition.
