@@ -1,4 +1,4 @@
-import { desc, eq, getTableColumns, max } from 'drizzle-orm';
+import { desc, getTableColumns, max } from 'drizzle-orm';
 
 import { isOneOf, selectRowsByKeys, upsertRows } from '@/database/bulkStatements';
 import type { Database } from '@/database/database';
